@@ -1,0 +1,3 @@
+export interface Haptics {
+  triggerFeedback(kind: 'toggle' | 'dragStart'): void;
+}
