@@ -1,4 +1,4 @@
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 
 interface AppConfig {
   /** Origin of the Listwren API. The release entry point accepts HTTPS only. */
@@ -13,3 +13,11 @@ export const APP_CONFIG: Readonly<AppConfig> = {
   aiProviderName: null,
   version,
 };
+
+/** Returns `origin`. Throws unless it has the form `https://host[:port]`. */
+export function requireHttpsOrigin(origin: string): string {
+  if (!/^https:\/\/[a-z0-9.-]+(:\d+)?$/i.test(origin)) {
+    throw new Error(`apiOrigin must have the form https://host[:port], got "${origin}".`);
+  }
+  return origin;
+}
