@@ -1,0 +1,3 @@
+<resources>
+    <color name="page_background">#11151C</color>
+</resources>

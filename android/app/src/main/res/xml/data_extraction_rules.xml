@@ -1,0 +1,9 @@
+<!-- Lists are backed up. The installId is not: its Keystore key never leaves the device. -->
+<data-extraction-rules>
+    <cloud-backup>
+        <exclude domain="file" path="datastore/RN_KEYCHAIN.preferences_pb" />
+    </cloud-backup>
+    <device-transfer>
+        <exclude domain="file" path="datastore/RN_KEYCHAIN.preferences_pb" />
+    </device-transfer>
+</data-extraction-rules>
