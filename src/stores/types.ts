@@ -1,5 +1,8 @@
 import type { ZodType } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+import type { CategoryNameError } from '../domain/categories';
+import type { UnreadableReason } from '../domain/envelope';
+import type { Suggestion } from '../domain/suggestions';
 import type { Entitlement, FreeLimit } from '../types/billing';
 import type {
   Category,
@@ -13,6 +16,8 @@ import type {
 } from '../types/records';
 import type { Settings } from '../types/settings';
 import type { SyncStatus } from '../types/sync';
+
+export type { CategoryNameError, Suggestion };
 
 export type ReadonlyStore<State> = Pick<
   StoreApi<State>,
@@ -29,7 +34,7 @@ export interface StorageStatus {
   /** True while a failed write is waiting for its retry. */
   hasWriteError: boolean;
   /** Set when stored data was preserved but not opened. */
-  unreadableData: 'corrupt' | 'newerVersion' | null;
+  unreadableData: UnreadableReason | null;
 }
 
 export interface Persistence extends ReadonlyStore<StorageStatus> {
@@ -57,16 +62,32 @@ export type Undo = () => void;
 
 export type LimitedResult<Value> = { blockedBy: FreeLimit } | ({ blockedBy: null } & Value);
 
+export interface SearchResult {
+  list: Checklist;
+  /** The first matching item; null if only the title or note matches. */
+  matchedItem: Item | null;
+}
+
 export interface LibraryStore extends ReadonlyStore<LibraryState> {
   /** Rejects if storage cannot be read; a later call retries. */
   loadItems(listId: string): Promise<void>;
   loadAllItems(): Promise<void>;
-  /** Stores already stamped records as one atomic local edit. Their lists must be loaded or new. */
+  /**
+   * Stores already stamped records as one atomic local edit, skipping any that is older than the
+   * stored version. Their lists must be loaded or new. Throws, storing nothing, if one is invalid.
+   */
   commitRecords(records: Partial<RecordBatch>): Undo;
   /** Returns the number of days, rounded up, until a deleted list is purged. */
   getDaysUntilPurge(listId: string): number;
+  /** Searches active, then archived lists and their loaded items, ignoring case and accents. */
+  searchLists(query: string): SearchResult[];
+  /** Completes `typedText` from loaded items, omitting what is already unticked in `listId`. */
+  getSuggestions(listId: string, typedText: string): Suggestion[];
+  /** Given a backup's live records, loads their lists and returns those to pass to `commitRecords`. */
+  planBackupRestore(records: RecordBatch): Promise<RecordBatch>;
 }
 
+/** Text is trimmed. A blank title, or text over its length limit, throws a RangeError. */
 export interface ListActions {
   /** Returns the free limit that blocks one more active list, if any. */
   checkNewList(): FreeLimit | null;
@@ -84,7 +105,10 @@ export interface ListActions {
   subscribeToCreation(listener: (list: Checklist) => void): () => void;
 }
 
-/** Every action requires the items of `listId` to be loaded. */
+/**
+ * Every action requires the items of `listId` to be loaded, and ignores an unknown `itemId`. Text
+ * is trimmed; blank text, or text over the length limit, throws a RangeError.
+ */
 export interface ItemActions {
   /** Returns how many items the list can still take: `Infinity` for Pro. */
   getRemainingCapacity(listId: string): number;
@@ -107,8 +131,6 @@ export interface ItemActions {
   clearCompletedItems(listId: string): Undo;
   sortItemsAlphabetically(listId: string): Undo;
 }
-
-export type CategoryNameError = 'empty' | 'tooLong' | 'duplicate';
 
 export interface CategoryActions {
   /** Creates a category if `categoryId` is null; otherwise updates it and its same-name duplicates. */

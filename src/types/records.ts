@@ -61,3 +61,23 @@ export type ListFields = Pick<
 >;
 export type CategoryFields = Pick<Category, 'name' | 'icon' | 'color'>;
 export type ItemFields = Pick<Item, 'text' | 'done'>;
+
+/** The fields that every record has, and that a merge compares. */
+export interface Stamped {
+  id: string;
+  updatedAt: Timestamp;
+  deletedAt: Timestamp | null;
+}
+
+/** What remains of a purged record. `deletedAt` is null for an item purged with its list. */
+export interface Marker extends Stamped {
+  isPurged: true;
+}
+
+export type ItemMarker = Marker & Pick<Item, 'checklistId'>;
+
+/** A record or its marker, tagged with its kind. */
+export type TaggedRecord =
+  | { kind: 'category'; record: Category | Marker }
+  | { kind: 'checklist'; record: Checklist | Marker }
+  | { kind: 'item'; record: Item | ItemMarker };

@@ -1,0 +1,55 @@
+import { createMarker, isMarker } from '../../domain/records';
+import { getRemainingRetentionDays } from '../../domain/retention';
+import type { Stamped, TaggedRecord } from '../../types/records';
+import type { Database } from './database';
+import type { Entry } from './entries';
+
+export interface PurgeCriteria {
+  now: number;
+  /** True for an entry that must not be purged yet, nor its list with it. */
+  isProtected(entry: Entry<Stamped>): boolean;
+}
+
+const isDue = (entry: Entry<Stamped>, { now, isProtected }: PurgeCriteria): boolean =>
+  entry.retentionStart !== undefined &&
+  getRemainingRetentionDays(entry.retentionStart, now) === 0 &&
+  !isProtected(entry);
+
+export const isListDueForPurge = (
+  database: Database,
+  listId: string,
+  criteria: PurgeCriteria,
+): boolean => {
+  const entry = database.lists.getEntry(listId);
+  return (
+    entry !== undefined &&
+    isDue(entry, criteria) &&
+    !database.items.getCollection(listId).getEntries().some(criteria.isProtected)
+  );
+};
+
+/** Returns a marker for each category that is due. */
+export const planCategoryPurge = (database: Database, criteria: PurgeCriteria): TaggedRecord[] =>
+  database.categories
+    .getEntries()
+    .filter(entry => isDue(entry, criteria))
+    .map(({ record }) => createMarker({ kind: 'category', record }));
+
+/** Returns markers for all items and then the list if it is due; otherwise for its due items. */
+export const planListPurge = (
+  database: Database,
+  listId: string,
+  criteria: PurgeCriteria,
+): TaggedRecord[] => {
+  const listEntry = database.lists.getEntry(listId);
+  const isListDue = isListDueForPurge(database, listId, criteria);
+  const dueRecords = database.items
+    .getCollection(listId)
+    .getEntries()
+    .filter(entry => isListDue || isDue(entry, criteria))
+    .map(({ record }): TaggedRecord => ({ kind: 'item', record }));
+  if (listEntry && isListDue) {
+    dueRecords.push({ kind: 'checklist', record: listEntry.record });
+  }
+  return dueRecords.filter(({ record }) => !isMarker(record)).map(createMarker);
+};
