@@ -14,7 +14,8 @@ import { createApiClient } from './apiClient';
 
 export const START_TIME = Date.parse('2027-01-15T12:00:00Z');
 export const DAY_MS = 86_400_000;
-const WAIT_TIMEOUT_MS = 30_000;
+/** Shorter than the generation timeout, so that the latter cannot satisfy a predicate. */
+const WAIT_TIMEOUT_MS = 15_000;
 
 /** Importing this module gives each test an empty database and a stand-in model server. */
 export let database;
@@ -93,7 +94,7 @@ beforeEach(async () => {
     calls.push({ body, reply });
     return model.createResponse(body, reply);
   });
-  model = { calls, settings: modelServer.settings, close: modelServer.close };
+  model = { calls, settings: modelServer.settings };
   restoreModel();
   addCleanup(modelServer.close);
 });
