@@ -46,3 +46,11 @@ export const createMarker = (tagged: TaggedRecord): TaggedRecord => {
 /** Returns the key that all versions of a record share. It is also the iCloud record name. */
 export const getRecordKey = ({ kind, record }: TaggedRecord): string =>
   kind === 'item' ? `item.${record.checklistId}.${record.id}` : `${kind}.${record.id}`;
+
+/** Returns the id of the list that `tagged` is or belongs to; null for a category. */
+export const getListId = ({ kind, record }: TaggedRecord): string | null => {
+  if (kind === 'item') {
+    return record.checklistId;
+  }
+  return kind === 'checklist' ? record.id : null;
+};

@@ -9,6 +9,8 @@ export type CloudAccount =
 export interface PullPage {
   /** Unreadable records are omitted. */
   records: TaggedRecord[];
+  /** Keys of records that were removed outside the app, which itself only writes markers. */
+  removedKeys: string[];
   cursor: string;
   hasMore: boolean;
 }

@@ -1,8 +1,6 @@
-import { createStore } from 'zustand/vanilla';
 import { DEFAULT_ENTITLEMENT, entitlementSchema } from '../domain/entitlement';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
 import type { Services } from '../services';
-import type { SyncStatus } from '../types/sync';
 import { createCategoryActions } from './library/categoryActions';
 import { createCommitEdit } from './library/commitEdit';
 import { createLibraryStore } from './library/createLibraryStore';
@@ -11,6 +9,8 @@ import { createItemActions } from './library/itemActions';
 import { createListActions } from './library/listActions';
 import { startMaintenance } from './library/maintenance';
 import { createPersistence } from './persistence/createPersistence';
+import { createSyncEngine } from './sync/createSyncEngine';
+import { startSyncTriggers } from './sync/syncTriggers';
 import type { DataStores } from './types';
 
 export type DataServices = Pick<
@@ -39,15 +39,7 @@ export const createDataStores = (services: DataServices): DataStores => {
     commitEdit,
     library,
   };
-  const sync = {
-    ...createStore<SyncStatus>(() => ({ phase: services.syncStore ? 'off' : 'unsupported' })),
-    setSyncEnabled: async () => {},
-    syncNow: async () => {},
-    confirmUpload: async () => {},
-    isSyncActive: () => false,
-    hasEverSynced: () => false,
-    startTriggers: () => () => {},
-  };
+  const sync = createSyncEngine(context);
 
   const startBackgroundTasks = () => {
     const stopFunctions = [lifecycle.subscribe(persistence.setForeground)];
@@ -57,7 +49,7 @@ export const createDataStores = (services: DataServices): DataStores => {
         const { isSyncActive, hasEverSynced } = sync;
         stopFunctions.push(
           startMaintenance({ ...context, isSyncActive, hasEverSynced }),
-          sync.startTriggers(),
+          startSyncTriggers(sync, context),
         );
       }
     };

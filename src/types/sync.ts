@@ -1,3 +1,10 @@
+export interface SyncProgress {
+  direction: 'pull' | 'push';
+  processedCount: number;
+  /** Null during a pull, whose size CloudKit does not report. */
+  totalCount: number | null;
+}
+
 /** What Settings reports about iCloud sync. */
 export type SyncStatus =
   | { phase: 'off' | 'idle' | 'offline' | 'signedOut' | 'cloudFull' | 'failed' | 'lapsed' }
@@ -5,10 +12,4 @@ export type SyncStatus =
   | { phase: 'unsupported' }
   /** Sync is stopped until the user confirms an upload or turns sync off. */
   | { phase: 'needsConfirmation'; reason: 'accountChanged' | 'cloudDataDeleted' }
-  /** `totalCount` is null during a pull, whose size CloudKit does not report. */
-  | {
-      phase: 'syncing';
-      direction: 'pull' | 'push';
-      processedCount: number;
-      totalCount: number | null;
-    };
+  | ({ phase: 'syncing' } & SyncProgress);

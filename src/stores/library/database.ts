@@ -49,6 +49,8 @@ export interface Database {
   loadItems(listId: string, yieldIfDue?: YieldIfDue): Promise<void>;
   /** The only way to change records: one state update, and one atomic write. */
   applyChanges(changes: readonly Change[]): void;
+  /** Reports each `applyChanges` that stores an unsent version. Returns an unsubscribe function. */
+  subscribeToUnsentChanges(listener: () => void): () => void;
 }
 
 const NO_PROGRESS: Progress = { doneCount: 0, totalCount: 0 };
@@ -67,10 +69,11 @@ const storeChange = <Value extends Stamped>(
   }
   const previous = collection.getEntry(record.id);
   const hasSameStamp = previous?.record.updatedAt === record.updatedAt;
+  const recordRetentionStart = isLive(record) ? undefined : now;
   collection.setEntry({
     record,
     sentEpoch,
-    retentionStart: isLive(record) || isMarker(record) ? undefined : now,
+    retentionStart: isMarker(record) ? previous?.retentionStart : recordRetentionStart,
     revertedTo: hasSameStamp ? previous.revertedTo : revertedTo,
     progress: previous?.progress,
   });
@@ -86,6 +89,7 @@ export const createDatabase = (persistence: PersistenceCore, clock: Clock): Data
   const categories = new PagedCollection('categories/', categoryEntrySchema, persistence);
   const lists = new PagedCollection('lists/', listEntrySchema, persistence);
   const items = createItemCollections(persistence, listId => publishAllItems(listId));
+  const unsentChangeCounter = createStore(() => 0);
 
   const getProgress = (listId: string) => {
     const entry = lists.getEntry(listId);
@@ -201,6 +205,9 @@ export const createDatabase = (persistence: PersistenceCore, clock: Clock): Data
       }
     }
     publishEntries(categoryIds, listIds, itemIdsByListId);
+    if (changes.some(change => change.sentEpoch === undefined)) {
+      unsentChangeCounter.setState(count => count + 1);
+    }
   };
 
   return {
@@ -209,6 +216,7 @@ export const createDatabase = (persistence: PersistenceCore, clock: Clock): Data
     lists,
     items,
     applyChanges,
+    subscribeToUnsentChanges: unsentChangeCounter.subscribe,
     findEntry: ({ kind, record }) => {
       if (kind === 'item') {
         const entry = items.getCollection(record.checklistId).getEntry(record.id);
