@@ -1,0 +1,115 @@
+/** A list's card: category tile, title, progress and a menu button. */
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Radius, Shadow, Spacing } from '../../constants/theme';
+import { getCategoryGlyph } from '../../domain/display/categoryGlyph';
+import { useLibrary } from '../../hooks/useStores';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import type { Category, Checklist, Progress } from '../../types/records';
+import { AppText, Badge, Icon, IconButton, IconTile, ProgressBar, Touchable } from '../common';
+
+const NO_PROGRESS: Progress = { doneCount: 0, totalCount: 0 };
+
+interface ListCardProps {
+  list: Checklist;
+  category: Category | null;
+  /** Text of the item that matched a search. */
+  matchedText?: string;
+  badge?: string;
+  onOpenMenu(list: Checklist): void;
+}
+
+export const ListCard = memo(
+  ({ list, category, matchedText, badge, onOpenMenu }: ListCardProps) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const styles = useStyles();
+    const glyph = getCategoryGlyph(category, useTheme());
+    const { doneCount, totalCount } = useLibrary(
+      state => state.progressByListId.get(list.id) ?? NO_PROGRESS,
+    );
+    const categoryName = category?.name ?? t('categories.uncategorized');
+    const progressLabel = t('lists.progress', { doneCount, totalCount });
+
+    return (
+      <View style={styles.card}>
+        <Touchable
+          label={[list.title, categoryName, progressLabel, badge, matchedText]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={() => navigation.navigate('ListDetail', { listId: list.id })}
+          onLongPress={() => onOpenMenu(list)}
+          style={styles.body}
+        >
+          <IconTile size="card" {...glyph} />
+          <View style={styles.text}>
+            <AppText variant="title">{list.title}</AppText>
+            <View style={styles.detailLine}>
+              <AppText variant="detail" color="secondary" style={styles.categoryName}>
+                {categoryName}
+              </AppText>
+              {badge ? <Badge label={badge} /> : null}
+              <AppText variant="detail" color="secondary" style={styles.count}>
+                {t('common.fraction', { value: doneCount, total: totalCount })}
+              </AppText>
+            </View>
+            {totalCount > 0 && (
+              <ProgressBar
+                label={progressLabel}
+                value={doneCount}
+                maxValue={totalCount}
+                color={glyph.color}
+              />
+            )}
+            {matchedText ? (
+              <View style={styles.match}>
+                <Icon name="return-down-forward" color={glyph.color} size={16} />
+                <AppText variant="detail" numberOfLines={2} style={styles.matchedText}>
+                  {matchedText}
+                </AppText>
+              </View>
+            ) : null}
+          </View>
+        </Touchable>
+        <IconButton
+          label={t('lists.cardMenu', { title: list.title })}
+          icon="ellipsis-vertical"
+          iconSize={18}
+          onPress={() => onOpenMenu(list)}
+        />
+      </View>
+    );
+  },
+);
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    marginHorizontal: Spacing.md,
+    marginBottom: Spacing.smd,
+    borderRadius: Radius.md,
+    backgroundColor: colors.surface,
+    ...Shadow.small,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.smd,
+    paddingLeft: Spacing.md,
+    paddingVertical: Spacing.md,
+  },
+  text: { flex: 1, gap: Spacing.xs },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: Spacing.sm,
+  },
+  categoryName: { maxWidth: '100%' },
+  count: { marginLeft: 'auto' },
+  match: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm, marginTop: Spacing.xs },
+  matchedText: { flex: 1 },
+}));

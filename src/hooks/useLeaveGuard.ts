@@ -1,0 +1,39 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSheet, type ConfirmationRequest } from './useSheet';
+
+/**
+ * While `hasUnsavedInput` is true, leaving the screen asks first.
+ * Returns a function that disables the guard, to call before navigating after a save.
+ */
+export const useLeaveGuard = (
+  hasUnsavedInput: boolean,
+  prompt?: Pick<ConfirmationRequest, 'title' | 'message'>,
+): (() => void) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openConfirmation } = useSheet();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
+    const leaveScreen = () => navigation.dispatch(data.action);
+    if (isDisabledRef.current) {
+      leaveScreen();
+      return;
+    }
+    openConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+      onConfirm: leaveScreen,
+      ...prompt,
+    });
+  });
+
+  return () => {
+    isDisabledRef.current = true;
+  };
+};

@@ -1,0 +1,16 @@
+export const home = {
+  create: 'Create',
+  newList: 'New list',
+  aiGenerate: 'AI generate',
+  search: 'Search lists and items',
+  clearSearch: 'Clear search',
+  filterLabel: 'Filter by category',
+  allLists: 'All',
+  emptyTitle: 'No lists yet',
+  emptyHint: 'Start your own, or describe a plan and get a checklist for it.',
+  emptyCategoryTitle: 'No lists in {{name}}',
+  emptyCategoryHint: 'A list you make here starts in this category.',
+  noResultsTitle: 'No results',
+  noResultsHint: 'No title, note or item matches “{{query}}”.',
+  searchAllCategories: 'Search all categories',
+} as const;

@@ -1,0 +1,15 @@
+export const settings = {
+  title: 'Settings',
+  appearance: 'Appearance',
+  themeColor: 'Theme colour',
+  appearances: { light: 'Light', dark: 'Dark', system: 'System' },
+  defaultStyle: 'Default list style',
+  yourLists: 'Your lists',
+  exportAll: 'Export all',
+  import: 'Import',
+  about: 'About',
+  privacy: 'Privacy',
+  analytics: 'Usage analytics',
+  analyticsHint: 'Anonymous, and never your list text',
+  version: 'Listwren {{version}}',
+} as const;

@@ -1,0 +1,31 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { FreeLimit } from '../types/billing';
+
+export type PaywallReason = FreeLimit | 'ai' | 'export' | 'import' | 'sync' | 'upgrade';
+
+export type RouteParams = {
+  Home: undefined;
+  /** Edits `listId` if given; otherwise creates a list in `categoryId`. */
+  ListForm: { listId?: string; categoryId?: string | null };
+  ListDetail: { listId: string };
+  /** Suggests more items for `listId` if given; otherwise generates a list in `categoryId`. */
+  AiGenerate: { listId?: string; categoryId?: string | null };
+  Categories: undefined;
+  Settings: undefined;
+  Archived: undefined;
+  RecentlyDeleted: undefined;
+  /** `listId` identifies the full list when `reason` is `items`. */
+  Paywall: { reason: PaywallReason; listId?: string };
+  Privacy: undefined;
+  /** Exports `listId` if given; otherwise all lists. */
+  Export: { listId?: string };
+  Import: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

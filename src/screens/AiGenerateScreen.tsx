@@ -1,0 +1,3 @@
+import { Screen } from '../components/common';
+
+export const AiGenerateScreen = () => <Screen title="AiGenerate">{null}</Screen>;

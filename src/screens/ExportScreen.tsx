@@ -1,0 +1,3 @@
+import { Screen } from '../components/common';
+
+export const ExportScreen = () => <Screen title="Export">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../components/common';
+
+export const ImportScreen = () => <Screen title="Import">{null}</Screen>;

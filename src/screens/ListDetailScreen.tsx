@@ -1,0 +1,3 @@
+import { Screen } from '../components/common';
+
+export const ListDetailScreen = () => <Screen title="ListDetail">{null}</Screen>;

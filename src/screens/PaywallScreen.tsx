@@ -1,0 +1,3 @@
+import { Screen } from '../components/common';
+
+export const PaywallScreen = () => <Screen title="Paywall">{null}</Screen>;

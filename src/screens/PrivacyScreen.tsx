@@ -1,0 +1,3 @@
+import { Screen } from '../components/common';
+
+export const PrivacyScreen = () => <Screen title="Privacy">{null}</Screen>;

@@ -1,0 +1,12 @@
+export { AiGenerateScreen } from './AiGenerateScreen';
+export { ArchivedScreen } from './ArchivedScreen';
+export { CategoriesScreen } from './CategoriesScreen';
+export { ExportScreen } from './ExportScreen';
+export { HomeScreen } from './HomeScreen';
+export { ImportScreen } from './ImportScreen';
+export { ListDetailScreen } from './ListDetailScreen';
+export { ListFormScreen } from './ListFormScreen';
+export { PaywallScreen } from './PaywallScreen';
+export { PrivacyScreen } from './PrivacyScreen';
+export { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+export { SettingsScreen } from './SettingsScreen';
