@@ -47,6 +47,7 @@ module.exports = [
     files: ['**/*.{ts,tsx,mts}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
+  { files: TEST_FILES, languageOptions: { globals: { jest: 'readonly' } } },
   {
     files: ['App.tsx', 'index.js', 'src/**', 'contract/**'],
     ignores: TEST_FILES,

@@ -1,0 +1,16 @@
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+
+/** Renders the whole app on the native renderer and waits for Home. */
+export const renderApp = async services => {
+  await renderAsync(<App services={services} />);
+  await screen.findByRole('heading', { name: 'Listwren' });
+};
+
+export const pressControl = async (role, name) =>
+  fireEventAsync.press(await screen.findByRole(role, { name }));
+
+export const pressButton = name => pressControl('button', name);
+
+export const typeInField = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
