@@ -15,7 +15,7 @@ export interface Reservation {
   cancel(outcome: { wasBilled: boolean }): Promise<void>;
 }
 
-export type ReservationResult =
+type ReservationResult =
   | { reservation: Reservation; refusal?: undefined }
   | { reservation?: undefined; refusal: ErrorResponse };
 

@@ -5,7 +5,7 @@ export interface Subscription {
   isPaid: boolean;
 }
 
-export type ReceiptVerification =
+type ReceiptVerification =
   | { subscription: Subscription; refusalReason?: undefined }
   | { subscription: null; refusalReason: string };
 
