@@ -11,7 +11,10 @@ const PRODUCTS: Product[] = [
   { id: PRODUCT_IDS.monthly, plan: 'monthly', displayPrice: '$2.99' },
 ];
 
-/** How the store answers, until the mode is changed again. */
+/**
+ * How the store answers, until the mode is changed again. In `restorable`, the account has a
+ * subscription that this device learns of only by restoring.
+ */
 export const STORE_MODES = [
   'normal',
   'cancelled',
@@ -19,6 +22,7 @@ export const STORE_MODES = [
   'failed',
   'noProducts',
   'unreachable',
+  'restorable',
 ] as const;
 type StoreMode = (typeof STORE_MODES)[number];
 
@@ -47,7 +51,7 @@ export const createStandInBilling = (store: StandInStore, clock: Clock) => {
     store.setState({ billing: { ...getState(), ...patch } });
   const updateEntitlement = (patch: Partial<StoreEntitlement>) =>
     updateState({ entitlement: { ...getState().entitlement, ...patch } });
-  const getTimestamp = () => new Date(clock.getTime()).toISOString();
+  const createReceipt = () => createDevReceipt(store.getState().installId);
 
   const throwInModes = (...modes: StoreMode[]) => {
     if (modes.includes(getState().mode)) {
@@ -65,7 +69,7 @@ export const createStandInBilling = (store: StandInStore, clock: Clock) => {
       ).toISOString(),
       willRenew: true,
       isInGracePeriod: false,
-      receipt: createDevReceipt(store.getState().installId),
+      receipt: createReceipt(),
     });
 
   const billing: Billing = {
@@ -84,7 +88,16 @@ export const createStandInBilling = (store: StandInStore, clock: Clock) => {
     },
     restore: async () => {
       throwInModes('unreachable', 'failed');
-      return getState().mode === 'cancelled' ? 'cancelled' : 'completed';
+      const { mode, entitlement } = getState();
+      if (mode === 'cancelled') {
+        return 'cancelled';
+      }
+      if (entitlement.isPro) {
+        updateEntitlement({ receipt: createReceipt() });
+      } else if (mode === 'restorable') {
+        grantProduct(PRODUCT_IDS.annual);
+      }
+      return 'completed';
     },
     getEntitlement: async () => {
       throwInModes('unreachable');
@@ -101,14 +114,11 @@ export const createStandInBilling = (store: StandInStore, clock: Clock) => {
 
   const commands = {
     grant: async () => grantProduct(PRODUCT_IDS.monthly),
-    lapse: async () =>
-      updateEntitlement({
-        isPro: false,
-        expiresAt: getTimestamp(),
-        willRenew: false,
-        isInGracePeriod: false,
-        receipt: null,
-      }),
+    lapse: async () => updateEntitlement(INITIAL_BILLING_STATE.entitlement),
+    cancelRenewal: async () => updateEntitlement({ willRenew: false }),
+    startGracePeriod: async () => updateEntitlement({ isInGracePeriod: true }),
+    /** Makes the server refuse the receipt until purchases are restored. */
+    invalidateReceipt: async () => updateEntitlement({ receipt: 'invalid-receipt' }),
     setMode: async (mode: StoreMode) => updateState({ mode }),
   };
 
