@@ -166,8 +166,11 @@ export const createCloudKitClient = (nativeModule: Spec, clock: Clock) => {
     getAccount: async () =>
       unwrapReply(await sendRequest(() => nativeModule.getAccount(), accountReplySchema)),
     fetchRecords,
-    saveRecords: (records: CloudRecord[]) =>
-      sendBatch(records, batch => nativeModule.saveRecords(JSON.stringify(batch))),
+    saveRecords: (records: CloudRecord[], assertCanUpload?: () => Promise<void>) =>
+      sendBatch(records, async batch => {
+        await assertCanUpload?.();
+        return nativeModule.saveRecords(JSON.stringify(batch));
+      }),
   };
 };
 

@@ -23,6 +23,7 @@ interface Upload {
 export const pushRecords = async (
   client: CloudKitClient,
   records: TaggedRecord[],
+  assertCanUpload?: () => Promise<void>,
 ): Promise<PushResult> => {
   const result: PushResult = { savedRecords: [], newerRecords: [], failure: null };
   const uploads = records.map((outgoing): Upload => ({
@@ -101,7 +102,7 @@ export const pushRecords = async (
       payload: encodeCloudPayload(outgoing),
       systemFields,
     }));
-    handleResults(await client.saveRecords(cloudRecords), markSaved);
+    handleResults(await client.saveRecords(cloudRecords, assertCanUpload), markSaved);
   }
   for (const upload of [...getUploads('fetch'), ...getUploads('save')]) {
     markFailed(upload, 'recordRejected');

@@ -31,6 +31,6 @@ export const createCloudKitSyncStore = (nativeModule: Spec, clock: Clock): SyncS
         hasMore: page.moreComing,
       };
     },
-    push: records => pushRecords(client, records),
+    push: (records, assertCanUpload) => pushRecords(client, records, assertCanUpload),
   };
 };

@@ -32,6 +32,9 @@ export interface SyncStore {
    * that the user deleted is created again only if `canRecreate` is set.
    */
   pull(cursor: string | null, options?: { canRecreate: boolean }): Promise<PullPage>;
-  /** Saves each record unless iCloud holds a version that wins the merge or is unreadable. */
-  push(records: TaggedRecord[]): Promise<PushResult>;
+  /**
+   * Saves each record unless iCloud holds a version that wins the merge or is unreadable.
+   * `assertCanUpload` runs directly before each request that carries records, and can reject it.
+   */
+  push(records: TaggedRecord[], assertCanUpload?: () => Promise<void>): Promise<PushResult>;
 }

@@ -88,7 +88,7 @@ export const createDatabase = (persistence: PersistenceCore, clock: Clock): Data
   }));
   const categories = new PagedCollection('categories/', categoryEntrySchema, persistence);
   const lists = new PagedCollection('lists/', listEntrySchema, persistence);
-  const items = createItemCollections(persistence, listId => publishAllItems(listId));
+  const items = createItemCollections(persistence, listId => publishLoadedItems(listId));
   const unsentChangeCounter = createStore(() => 0);
 
   const getProgress = (listId: string) => {
@@ -96,13 +96,17 @@ export const createDatabase = (persistence: PersistenceCore, clock: Clock): Data
     return getUnpurgedRecord(entry) && (entry?.progress ?? NO_PROGRESS);
   };
 
-  /** Returns the list's item map with `itemIds` refreshed, and stores the resulting progress. */
-  const refreshItems = (listId: string, itemIds: string[]) => {
+  const buildItemMap = (listId: string, changedItemIds: string[]) => {
     const collection = items.getCollection(listId);
-    const itemMap = updateItemMap(
+    return updateItemMap(
       state.getState().itemsByListId.get(listId) ?? new Map(),
-      itemIds.map(id => [id, getUnpurgedRecord<Item>(collection.getEntry(id))]),
+      changedItemIds.map(id => [id, getUnpurgedRecord<Item>(collection.getEntry(id))]),
     );
+  };
+
+  /** Returns the list's new item map, and stores the resulting progress in the list's entry. */
+  const refreshItems = (listId: string, changedItemIds: string[]) => {
+    const itemMap = buildItemMap(listId, changedItemIds);
     const listEntry = lists.getEntry(listId);
     const progress = countProgress(itemMap);
     if (listEntry && !isEqual(progress, listEntry.progress)) {
@@ -139,8 +143,17 @@ export const createDatabase = (persistence: PersistenceCore, clock: Clock): Data
     });
   };
 
-  const publishAllItems = (listId: string): void =>
-    publishEntries([], [], new Map([[listId, getIds(items.getCollection(listId))]]));
+  /** Writes nothing. The recount differs from the stored progress only if a page is unreadable. */
+  const publishLoadedItems = (listId: string): void => {
+    const { itemsByListId, progressByListId } = state.getState();
+    const itemMap = buildItemMap(listId, getIds(items.getCollection(listId)));
+    const progress = countProgress(itemMap);
+    const isProgressCurrent = isEqual(progressByListId.get(listId) ?? progress, progress);
+    setState({
+      itemsByListId: updateMap(itemsByListId, [[listId, itemMap]]),
+      progressByListId: updateMap(progressByListId, isProgressCurrent ? [] : [[listId, progress]]),
+    });
+  };
 
   persistence.registerLoader('categories/', pages => {
     pages.forEach((json, key) => categories.loadPage(key, json));
@@ -233,7 +246,7 @@ export const createDatabase = (persistence: PersistenceCore, clock: Clock): Data
       await items.loadCollection(listId, yieldIfDue);
       // A list with no stored items has nothing to load, but still needs its empty item map.
       if (!state.getState().itemsByListId.has(listId)) {
-        publishAllItems(listId);
+        publishLoadedItems(listId);
       }
     },
   };

@@ -32,7 +32,7 @@ export const isListDueForPurge = (
 export const planCategoryPurge = (database: Database, criteria: PurgeCriteria): TaggedRecord[] =>
   database.categories
     .getEntries()
-    .filter(entry => isDue(entry, criteria))
+    .filter(entry => isDue(entry, criteria) && !isMarker(entry.record))
     .map(({ record }) => createMarker({ kind: 'category', record }));
 
 /** Returns markers for all items and then the list if it is due; otherwise for its due items. */

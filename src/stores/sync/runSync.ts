@@ -38,10 +38,7 @@ const createGuardedCloud = (options: RunOptions, canRecreate: boolean): RunConte
   };
   return {
     pull: cursor => syncStore.pull(cursor, { canRecreate }).finally(assertSameAccount),
-    push: async records => {
-      await assertSameAccount();
-      return syncStore.push(records).finally(assertSameAccount);
-    },
+    push: records => syncStore.push(records, assertSameAccount).finally(assertSameAccount),
   };
 };
 
