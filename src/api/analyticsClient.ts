@@ -4,16 +4,16 @@ import { EVENTS_PATH, type AnalyticsEvent, type EventBatch } from '../../contrac
 import { APP_CONFIG } from '../constants/config';
 
 export interface AnalyticsClient {
-  sendEvents(events: AnalyticsEvent[]): Promise<void>;
+  sendEvents(events: AnalyticsEvent[], signal: AbortSignal): Promise<void>;
 }
 
 export const createAnalyticsClient = (apiClient: AxiosInstance): AnalyticsClient => ({
-  sendEvents: async events => {
+  sendEvents: async (events, signal) => {
     const batch: EventBatch = {
       platform: Platform.OS === 'android' ? 'android' : 'ios',
       appVersion: APP_CONFIG.version,
       events,
     };
-    await apiClient.post(EVENTS_PATH, batch);
+    await apiClient.post(EVENTS_PATH, batch, { signal });
   },
 });

@@ -4,9 +4,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useStores } from '../hooks/useStores';
 import { useTheme } from '../hooks/useTheme';
 import {
   AiGenerateScreen,
+  AiPreviewScreen,
   ArchivedScreen,
   CategoriesScreen,
   ExportScreen,
@@ -24,6 +26,7 @@ import type { RouteParams } from './routes';
 const Stack = createStackNavigator<RouteParams>();
 
 export const RootNavigator = () => {
+  const { analytics } = useStores();
   const { colors, scheme } = useTheme();
   const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(() => {
@@ -39,11 +42,15 @@ export const RootNavigator = () => {
           cardStyle: styles.card,
           ...(isMotionReduced && { animation: 'none' }),
         }}
+        screenListeners={({ route }) => ({
+          focus: () => analytics.trackEvent({ type: 'screen_opened', screen: route.name }),
+        })}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="ListForm" component={ListFormScreen} />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
         <Stack.Screen name="AiGenerate" component={AiGenerateScreen} />
+        <Stack.Screen name="AiPreview" component={AiPreviewScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Archived" component={ArchivedScreen} />

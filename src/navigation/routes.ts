@@ -1,4 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Generation, GenerationInput } from '../domain/ai/generation';
 import type { FreeLimit } from '../types/billing';
 
 export type PaywallReason = FreeLimit | 'ai' | 'export' | 'import' | 'sync' | 'upgrade';
@@ -10,6 +11,8 @@ export type RouteParams = {
   ListDetail: { listId: string };
   /** Suggests more items for `listId` if given; otherwise generates a list in `categoryId`. */
   AiGenerate: { listId?: string; categoryId?: string | null };
+  /** Shows the `generation` made from `input`. A new list is saved in `categoryId`. */
+  AiPreview: { input: GenerationInput; generation: Generation; categoryId: string | null };
   Categories: undefined;
   Settings: undefined;
   Archived: undefined;

@@ -1,4 +1,5 @@
 export { AiGenerateScreen } from './AiGenerateScreen';
+export { AiPreviewScreen } from './AiPreviewScreen';
 export { ArchivedScreen } from './ArchivedScreen';
 export { CategoriesScreen } from './CategoriesScreen';
 export { ExportScreen } from './ExportScreen';

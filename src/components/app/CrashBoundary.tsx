@@ -1,7 +1,8 @@
-/** Catches render errors. The stores live above it, so a retry loses no data. */
+/** Catches and reports render errors. The stores live above it, so a retry loses no data. */
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { useStores } from '../../hooks/useStores';
 import { FailurePage } from './FailurePage';
 
 interface CrashBoundaryProps {
@@ -15,6 +16,14 @@ const CrashPage = ({ resetErrorBoundary }: FallbackProps) => {
   );
 };
 
-export const CrashBoundary = ({ children }: CrashBoundaryProps) => (
-  <ErrorBoundary FallbackComponent={CrashPage}>{children}</ErrorBoundary>
-);
+export const CrashBoundary = ({ children }: CrashBoundaryProps) => {
+  const { analytics } = useStores();
+  return (
+    <ErrorBoundary
+      FallbackComponent={CrashPage}
+      onError={error => analytics.reportError(error, false)}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+};

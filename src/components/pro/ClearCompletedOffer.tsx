@@ -1,0 +1,38 @@
+/** Offers to make room in a full list by clearing its ticked items. Hidden if it has none. */
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useLibrary, useStores } from '../../hooks/useStores';
+import { Notice, showToast } from '../common';
+
+interface ClearCompletedOfferProps {
+  listId: string;
+}
+
+export const ClearCompletedOffer = ({ listId }: ClearCompletedOfferProps) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { items, library } = useStores();
+  const doneCount = useLibrary(state => state.progressByListId.get(listId)?.doneCount ?? 0);
+
+  const clearItemsAndClose = () => {
+    // The screen loses focus on the first call, so a double tap goes back once.
+    if (navigation.isFocused()) {
+      const undo = items.clearCompletedItems(listId);
+      showToast(t('pro.clearCompleted.cleared', { count: doneCount }), undo);
+      navigation.goBack();
+    }
+  };
+
+  const handlePress = () =>
+    library
+      .loadItems(listId)
+      .then(clearItemsAndClose, () => showToast(t('pro.clearCompleted.failed')));
+
+  return doneCount === 0 ? null : (
+    <Notice
+      icon="checkmark-done"
+      message={t('pro.clearCompleted.offer', { count: doneCount })}
+      action={{ label: t('pro.clearCompleted.action'), onPress: handlePress }}
+    />
+  );
+};
