@@ -45,6 +45,20 @@ textarea {
   outline: none;
 }
 
+/* A multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* The browser scrolls the rows, and leaves a swipe or a drag by the handle to the app's gestures. */
+[data-testid='item-rows'] {
+  touch-action: pan-y;
+}
+
+[data-testid='drag-handle'] {
+  touch-action: none !important;
+}
+
 /* A hidden subtree has no focusable controls. */
 [aria-hidden='true'] input[role='switch'] {
   display: none;

@@ -1,0 +1,31 @@
+/** A drawing of a row with no controls, which a swipe or a drag moves in place of the row. */
+import { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import type { Checklist, Item } from '../../types/records';
+import { CheckMark, Icon } from '../common';
+import { ItemLabel } from './ItemLabel';
+import { CHECK_MARKS, useRowStyles } from './rowStyles';
+
+interface RowCopyProps {
+  item: Item;
+  list: Checklist;
+}
+
+export const RowCopy = ({ item, list }: RowCopyProps) => {
+  const { colors } = useTheme();
+  const styles = useRowStyles();
+  const isSunk = list.sinkCompleted && item.done;
+  return (
+    <View style={styles[list.style]}>
+      <View style={styles.checkbox}>
+        <CheckMark isChecked={item.done} {...CHECK_MARKS[list.style]} />
+      </View>
+      <View style={styles.label}>
+        <ItemLabel item={item} listStyle={list.style} />
+      </View>
+      <View style={styles.handle}>
+        {!isSunk && <Icon name="reorder-two-outline" color={colors.secondary} size={20} />}
+      </View>
+    </View>
+  );
+};

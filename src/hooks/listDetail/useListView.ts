@@ -1,0 +1,71 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { createContext, createRef, useLayoutEffect, useMemo, type RefObject } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import type { RowDrag } from '../../domain/listDetail/rowGeometry';
+import type { LibraryState } from '../../stores/types';
+import type { Item } from '../../types/records';
+import { useRequiredContext } from '../useRequiredContext';
+import { useServices } from '../useServices';
+import { useStores } from '../useStores';
+import { createRowOrderStore, type RowOrderStore } from './createRowOrderStore';
+
+interface ItemEdit {
+  itemId: string;
+  text: string;
+  /** False while `text` has nothing to save, so that an idle editor never overwrites a synced edit. */
+  isDirty: boolean;
+}
+
+interface ViewState {
+  /** Held here, not in the row, so that recycling the row cannot lose it. */
+  edit: ItemEdit | null;
+  drag: RowDrag | null;
+  swipedItemId: string | null;
+  /** The row to keep in view. Each new object is a new request. */
+  revealRequest: { itemId: string } | null;
+  /** Which change of position rows animate: a new order, or making way for the dragged row. */
+  rowTransition: 'order' | 'dragShift' | null;
+}
+
+/** The transient state of one open list. Rows subscribe to slices of it, so few re-render. */
+export interface ListView {
+  listId: string;
+  listRef: RefObject<FlashListRef<string> | null>;
+  rowOrder: RowOrderStore;
+  viewState: StoreApi<ViewState>;
+}
+
+const INITIAL_VIEW_STATE: ViewState = {
+  edit: null,
+  drag: null,
+  swipedItemId: null,
+  revealRequest: null,
+  rowTransition: null,
+};
+
+export const ListViewContext = createContext<ListView | null>(null);
+
+/** Returns the value for `ListViewContext`. */
+export const useListViewValue = (listId: string): ListView => {
+  const { library } = useStores();
+  const { clock } = useServices();
+  const listView = useMemo(
+    (): ListView => ({
+      listId,
+      listRef: createRef(),
+      rowOrder: createRowOrderStore(library, clock, listId),
+      viewState: createStore(() => INITIAL_VIEW_STATE),
+    }),
+    [clock, library, listId],
+  );
+  useLayoutEffect(() => listView.rowOrder.subscribeToLibrary(), [listView]);
+  return listView;
+};
+
+export const useListView = (): ListView => useRequiredContext(ListViewContext, 'ListViewContext');
+
+export const useViewState = <Slice>(selectSlice: (state: ViewState) => Slice): Slice =>
+  useStore(useListView().viewState, selectSlice);
+
+export const findItem = (state: LibraryState, listId: string, itemId: string): Item | undefined =>
+  state.itemsByListId.get(listId)?.get(itemId);
