@@ -13,6 +13,7 @@ import { ALL_LISTS } from '../domain/display/listFilter';
 import { useCategoryIndex } from '../hooks/useCategoryIndex';
 import { useCreateOptions } from '../hooks/useCreateOptions';
 import { useHomeLists } from '../hooks/useHomeLists';
+import { useSyncNotices } from '../hooks/useSyncNotices';
 import type { ScreenProps } from '../navigation/routes';
 
 export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
@@ -25,6 +26,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const createOptions = useCreateOptions(category?.id ?? null);
   const isSearching = query.trim() !== '';
   const isEmpty = cards.length === 0;
+  useSyncNotices();
 
   return (
     <Screen

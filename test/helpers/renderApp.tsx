@@ -1,4 +1,4 @@
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 
 /** Renders the whole app on the native renderer and waits for Home. */
@@ -7,8 +7,13 @@ export const renderApp = async services => {
   await screen.findByRole('heading', { name: 'Listwren' });
 };
 
-export const pressControl = async (role, name) =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
+/** Presses a control and flushes the resulting updates, without waiting for its handler's promise. */
+export const pressControl = async (role, name) => {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+};
 
 export const pressButton = name => pressControl('button', name);
 

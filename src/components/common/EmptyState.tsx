@@ -18,7 +18,7 @@ export const EmptyState = ({ icon, title, hint, children }: EmptyStateProps) => 
   <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.page}>
     <IconTile icon={icon} size="hero" />
     <View style={styles.block}>
-      <AppText role="heading" variant="display" style={styles.centered}>
+      <AppText role="heading" aria-level={2} variant="display" style={styles.centered}>
         {title}
       </AppText>
       <AppText color="secondary" style={styles.centered}>

@@ -45,6 +45,7 @@ export const Header = ({ title, leading = 'back', actions = [] }: HeaderProps) =
         )}
         <AppText
           role="heading"
+          aria-level={1}
           variant={isRoot ? 'display' : 'header'}
           color="onHeader"
           numberOfLines={2}

@@ -1,4 +1,5 @@
 /** Shows transient notices above the footer and the keyboard. A new toast replaces the last. */
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -21,14 +22,36 @@ interface ToastCardProps {
   onUndo?: () => void;
 }
 
+/** False until the host mounts, and while a toast is visible. */
+let isHostIdle = false;
+let deferredMessage: string | null = null;
+
 /** Shows `message`, with an Undo button if `onUndo` is given. */
 export const showToast = (message: string, onUndo?: () => void): void => {
+  isHostIdle = false;
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'notice',
     props: { message, onUndo } satisfies ToastCardProps,
     visibilityTime: onUndo ? UNDO_DURATION_MS : NOTICE_DURATION_MS,
   });
+};
+
+/** For notices that no user action caused: waits for the visible toast, which may hold an Undo. */
+export const showDeferredToast = (message: string): void => {
+  if (isHostIdle) {
+    showToast(message);
+  } else {
+    deferredMessage = message;
+  }
+};
+
+const handleToastHide = () => {
+  isHostIdle = true;
+  if (deferredMessage) {
+    showToast(deferredMessage);
+    deferredMessage = null;
+  }
 };
 
 const ToastCard = ({ message, onUndo }: ToastCardProps) => {
@@ -68,6 +91,9 @@ export const ToastHost = () => {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const styles = useStyles();
+  // Shows a message that a screen deferred before this host mounted.
+  useEffect(handleToastHide, []);
+
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
@@ -80,6 +106,7 @@ export const ToastHost = () => {
         position="bottom"
         bottomOffset={BOTTOM_OFFSET + insets.bottom}
         avoidKeyboard={false}
+        onHide={handleToastHide}
         animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 180 }}
       />
     </KeyboardStickyView>

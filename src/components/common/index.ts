@@ -21,5 +21,5 @@ export { Screen } from './Screen';
 export { ScrollBody } from './ScrollBody';
 export { Spinner } from './Spinner';
 export { TextField } from './TextField';
-export { showToast, ToastHost } from './ToastHost';
+export { showDeferredToast, showToast, ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

@@ -95,7 +95,13 @@ export const BottomSheet = ({
             <View>
               <View style={styles.handle} />
               <View style={styles.titleBar}>
-                <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                <AppText
+                  role="heading"
+                  aria-level={2}
+                  variant="title"
+                  numberOfLines={3}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 <IconButton

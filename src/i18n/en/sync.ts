@@ -16,7 +16,7 @@ export const sync = {
     failed: "Couldn't sync. Your changes are safe on this device.",
     lapsed: 'Sync is paused until you renew Pro',
     unsupported: 'iCloud sync is available on iPhone and iPad',
-    needsConfirmation: 'Sync is paused',
+    needsConfirmation: 'Sync is paused until you confirm it in Settings',
   },
   confirmations: {
     accountChanged:
