@@ -39,6 +39,7 @@ export const createPreviewDevice = (address: CloudAddress) => {
     idGenerator: uuidGenerator,
     lifecycle: appLifecycle,
     storage,
+    systemAppearance: { setAppearance: () => {} },
   };
 
   const commands = {

@@ -8,6 +8,7 @@ import { deviceHaptics } from './haptics';
 import { uuidGenerator } from './idGenerator';
 import { createSecureStorage } from './secureStorage';
 import { createDeviceStorage } from './storage';
+import { systemAppearance } from './systemAppearance';
 
 /** Determines the database's path on disk. Changing it orphans every user's lists. */
 const DATABASE_NAME = 'listwren';
@@ -25,4 +26,5 @@ export const createDeviceServices = (): DeviceServices => ({
   lifecycle: appLifecycle,
   secureStorage: createSecureStorage(),
   storage: createDeviceStorage(DATABASE_NAME),
+  systemAppearance,
 });

@@ -11,6 +11,7 @@ import type { IdGenerator } from './idGenerator';
 import type { SecureStorage } from './secureStorage';
 import type { KeyValueStorage } from './storage';
 import type { SyncStore } from './syncStore';
+import type { SystemAppearance } from './systemAppearance';
 
 /** Every external dependency of the app. The entry point injects the implementations. */
 export interface Services {
@@ -29,4 +30,5 @@ export interface Services {
   storage: KeyValueStorage;
   /** Null on platforms without iCloud. */
   syncStore: SyncStore | null;
+  systemAppearance: SystemAppearance;
 }

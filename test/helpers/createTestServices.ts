@@ -37,6 +37,7 @@ export const createTestServices = (overrides = {}) => {
     secureStorage: { getInstallId: async () => standInStore.getState().installId },
     storage: createMemoryStorage(),
     syncStore: createCloudKitSyncStore(cloud.connectDevice('a').nativeModule, clock),
+    systemAppearance: { setAppearance: jest.fn() },
     ...overrides,
   };
   return { services, billingCommands, cloud };

@@ -83,6 +83,14 @@ test('another iCloud account receives the lists only after confirmation', async 
   expect(cloud.getAccount('other').zone).not.toBeNull();
 });
 
+test('system sheets follow the appearance setting', async () => {
+  const { services } = await openSettingsAsPro();
+
+  await pressControl('radio', 'Dark');
+
+  expect(services.systemAppearance.setAppearance).toHaveBeenLastCalledWith('dark');
+});
+
 test('a platform without iCloud says where sync is available', async () => {
   await renderApp(createTestServices({ billing: null, syncStore: null }).services);
 
