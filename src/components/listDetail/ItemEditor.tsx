@@ -82,5 +82,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   inputLine: { flexDirection: 'row', minHeight: Size.button },
   input: { flex: 1, paddingHorizontal: 0, paddingTop: Spacing.md, paddingBottom: Spacing.md },
   footer: { gap: Spacing.xs, paddingHorizontal: Spacing.md, paddingBottom: Spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: Spacing.sm,
+    marginRight: -Spacing.smd,
+  },
 }));

@@ -5,7 +5,7 @@ import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { LIST_BOTTOM_PADDING } from '../../hooks/listDetail/listLayout';
+import { LIST_BOTTOM_PADDING } from '../../hooks/listDetail/createListLayout';
 import { useListView, useViewState } from '../../hooks/listDetail/useListView';
 import { useRowReveal } from '../../hooks/listDetail/useRowReveal';
 import { useRowTransitions } from '../../hooks/listDetail/useRowTransitions';
@@ -13,6 +13,7 @@ import { EmptyState } from '../common';
 import { ItemRow, type ItemRowProps } from './ItemRow';
 import { ListIntro } from './ListIntro';
 import { RowCell } from './RowCell';
+import { RowScrollView } from './RowScrollView';
 
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 250;
@@ -47,6 +48,7 @@ export const ItemRows = memo(({ list, commands, swipeOffsetX }: ItemRowsProps) =
       data={rowIds}
       keyExtractor={identity}
       renderItem={renderRow}
+      renderScrollComponent={RowScrollView}
       CellRendererComponent={RowCell}
       ListHeaderComponent={intro}
       ListEmptyComponent={

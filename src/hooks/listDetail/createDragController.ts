@@ -4,7 +4,6 @@ import {
   getDropY,
   type RowDrag,
 } from '../../domain/listDetail/rowGeometry';
-import { findRowAt, getRowExtent, getViewport, scrollViewportTo } from './listLayout';
 import type { ListView } from './useListView';
 
 /** Bounds one auto-scroll step, so that a slow frame cannot skip past the rendered rows. */
@@ -15,19 +14,18 @@ const MAX_FRAME_MS = 50;
  * Pointer positions are measured from the top of the viewport. Returns null unless a movable row is
  * at `startY`.
  */
-export const createDragController = (
-  { listRef, rowOrder, viewState }: ListView,
-  startY: number,
-) => {
-  const list = listRef.current;
-  const row = list && findRowAt(list, startY);
-  if (!row || row.index >= rowOrder.getState().movableCount || viewState.getState().edit) {
+export const createDragController = ({ layout, rowOrder, viewState }: ListView, startY: number) => {
+  const row = layout.findRowAt(startY);
+  if (
+    !row ||
+    row.index >= rowOrder.getState().movableCount ||
+    row.itemId === viewState.getState().edit?.itemId
+  ) {
     return null;
   }
   const { itemId } = row;
-  const getExtent = (index: number) => getRowExtent(list, index);
   // Scroll events lag behind auto-scroll, so the offset last requested is the one to trust.
-  let viewportY = getViewport(list).y;
+  let viewportY = layout.getViewport().y;
   const startTop = row.y - viewportY;
   let drag: RowDrag = { itemId, fromIndex: row.index, toIndex: row.index, rowHeight: row.height };
   let pointerY = startY;
@@ -43,7 +41,7 @@ export const createDragController = (
     const toIndex =
       fromIndex === -1 || fromIndex >= movableCount
         ? fromIndex
-        : findDropIndex({ ...drag, fromIndex }, draggedY, movableCount, getExtent);
+        : findDropIndex({ ...drag, fromIndex }, draggedY, movableCount, layout.getRowExtent);
     if (fromIndex !== drag.fromIndex || toIndex !== drag.toIndex) {
       drag = { ...drag, fromIndex, toIndex };
       viewState.setState({ drag });
@@ -55,13 +53,13 @@ export const createDragController = (
     const velocity = getAutoScrollVelocity({
       pointerY,
       startY,
-      viewportHeight: getViewport(list).height,
+      viewportHeight: layout.getViewport().height,
       elapsedMs: scrollElapsedMs,
     });
     lastFrameTime = frameTime;
     scrollElapsedMs = velocity === 0 ? 0 : scrollElapsedMs + frameMs;
     if (velocity !== 0) {
-      viewportY = scrollViewportTo(list, viewportY + velocity * frameMs);
+      viewportY = layout.scrollViewportTo(viewportY + velocity * frameMs);
     }
     updateDropIndex();
     frameId = requestAnimationFrame(handleFrame);
@@ -90,7 +88,7 @@ export const createDragController = (
       pointerY = y;
       updateDropIndex();
       stopTracking();
-      return { drag, dropTop: getDropY(drag, getExtent) - viewportY };
+      return { drag, dropTop: getDropY(drag, layout.getRowExtent) - viewportY };
     },
   };
 };

@@ -26,8 +26,9 @@ export const useDragToReorder = (
   isEnabled: boolean,
   onMove: (itemId: string, toIndex: number) => void,
 ) => {
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const listView = useListView();
+  const touchedRowRef = useRef<DragController | null>(null);
   const controllerRef = useRef<DragController | null>(null);
   const startY = useSharedValue(0);
   const startTop = useSharedValue(0);
@@ -36,14 +37,15 @@ export const useDragToReorder = (
   useEffect(() => () => controllerRef.current?.stopTracking(), []);
 
   /** Leaves the touch to the scroll view where there is no movable row. */
-  const failUnlessDraggable = (y: number, handlerTag: number) => {
-    if (!createDragController(listView, y)) {
+  const beginTouch = (y: number, handlerTag: number) => {
+    touchedRowRef.current = createDragController(listView, y);
+    if (!touchedRowRef.current) {
       GestureStateManager.fail(handlerTag);
     }
   };
 
-  const startDrag = (y: number) => {
-    const controller = createDragController(listView, y);
+  const startDrag = () => {
+    const controller = touchedRowRef.current;
     controllerRef.current = controller;
     if (controller) {
       haptics.triggerFeedback('dragStart');
@@ -73,21 +75,20 @@ export const useDragToReorder = (
       onMove(drag.itemId, drag.toIndex);
       listView.viewState.setState({ drag: { ...drag, fromIndex: drag.toIndex } });
     }
-    offsetY.set(
-      withTiming(dropTop - controller.startTop, DROP_TIMING, () => scheduleOnRN(removeFloatingRow)),
-    );
+    offsetY.set(withTiming(dropTop - controller.startTop, DROP_TIMING));
+    clock.setTimer(removeFloatingRow, DROP_TIMING.duration);
   };
 
   const onBegin = ({ y, handlerTag }: PanGestureBeginEvent) => {
     'worklet';
     startY.set(y);
-    scheduleOnRN(failUnlessDraggable, y, handlerTag);
+    scheduleOnRN(beginTouch, y, handlerTag);
   };
 
   const onActivate = ({ y }: PanGestureActiveEvent) => {
     'worklet';
     offsetY.set(y - startY.get());
-    scheduleOnRN(startDrag, startY.get());
+    scheduleOnRN(startDrag);
   };
 
   const onUpdate = ({ y }: PanGestureActiveEvent) => {

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { createContext, createRef, useLayoutEffect, useMemo, type RefObject } from 'react';
+import { createContext, useLayoutEffect, useMemo, useRef, type RefObject } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { RowDrag } from '../../domain/listDetail/rowGeometry';
 import type { LibraryState } from '../../stores/types';
@@ -7,6 +7,7 @@ import type { Item } from '../../types/records';
 import { useRequiredContext } from '../useRequiredContext';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
+import { createListLayout, type ListLayout } from './createListLayout';
 import { createRowOrderStore, type RowOrderStore } from './createRowOrderStore';
 
 interface ItemEdit {
@@ -31,6 +32,7 @@ interface ViewState {
 export interface ListView {
   listId: string;
   listRef: RefObject<FlashListRef<string> | null>;
+  layout: ListLayout;
   rowOrder: RowOrderStore;
   viewState: StoreApi<ViewState>;
 }
@@ -49,10 +51,12 @@ export const ListViewContext = createContext<ListView | null>(null);
 export const useListViewValue = (listId: string): ListView => {
   const { library } = useStores();
   const { clock } = useServices();
+  const listRef = useRef<FlashListRef<string>>(null);
   const listView = useMemo(
     (): ListView => ({
       listId,
-      listRef: createRef(),
+      listRef,
+      layout: createListLayout(listRef),
       rowOrder: createRowOrderStore(library, clock, listId),
       viewState: createStore(() => INITIAL_VIEW_STATE),
     }),

@@ -1,14 +1,13 @@
 import { useCallback, useRef } from 'react';
 import { getRevealDistance } from '../../domain/listDetail/rowGeometry';
-import { getRowExtent, getViewport, scrollViewportTo } from './listLayout';
 import { useListView, useViewState } from './useListView';
 
 /**
  * Returns the list's `onCommitLayoutEffect`. It scrolls the requested row into view, and again when
- * the keyboard, the suggestion bar or the row's own growth leaves less room for it.
+ * the keyboard, the suggestion bar or the row's own growth changes the room for it.
  */
 export const useRowReveal = (): (() => void) => {
-  const { listRef } = useListView();
+  const { layout, listRef } = useListView();
   const request = useViewState(state => state.revealRequest);
   const lastRevealRef = useRef<{ request: object; freeHeight: number } | null>(null);
 
@@ -18,12 +17,12 @@ export const useRowReveal = (): (() => void) => {
     if (!list || !request || index === -1) {
       return;
     }
-    const row = getRowExtent(list, index);
-    const viewport = getViewport(list);
+    const row = layout.getRowExtent(index);
+    const viewport = layout.getViewport();
     const freeHeight = viewport.height - row.height;
     const lastReveal = lastRevealRef.current;
     lastRevealRef.current = { request, freeHeight };
-    if (lastReveal?.request === request && lastReveal.freeHeight <= freeHeight) {
+    if (lastReveal?.request === request && lastReveal.freeHeight === freeHeight) {
       return;
     }
 
@@ -32,7 +31,7 @@ export const useRowReveal = (): (() => void) => {
       // The extent of a distant row is an estimate, which `scrollToIndex` refines as it approaches.
       void list.scrollToIndex({ index, viewPosition: distance > 0 ? 1 : 0, animated: false });
     } else if (distance !== 0) {
-      scrollViewportTo(list, viewport.y + distance);
+      layout.scrollViewportTo(viewport.y + distance);
     }
-  }, [listRef, request]);
+  }, [layout, listRef, request]);
 };

@@ -1,18 +1,21 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useServices } from '../useServices';
 
-/** Calls `saveInput` when the app goes to the background and when the component unmounts. */
+/** Calls `saveInput` on going to the background, on leaving the screen and on unmounting. */
 export const useSaveOnExit = (saveInput: () => void): void => {
   const { lifecycle } = useServices();
-  useEffect(() => {
-    const unsubscribe = lifecycle.subscribe(isForeground => {
-      if (!isForeground) {
+  useFocusEffect(
+    useCallback(() => {
+      const unsubscribe = lifecycle.subscribe(isForeground => {
+        if (!isForeground) {
+          saveInput();
+        }
+      });
+      return () => {
+        unsubscribe();
         saveInput();
-      }
-    });
-    return () => {
-      unsubscribe();
-      saveInput();
-    };
-  }, [lifecycle, saveInput]);
+      };
+    }, [lifecycle, saveInput]),
+  );
 };

@@ -1,8 +1,10 @@
+import { noop, once } from 'es-toolkit';
+import { useRef } from 'react';
 import { GestureStateManager, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Size } from '../../constants/theme';
-import { findRowAt } from './listLayout';
+import { useServices } from '../useServices';
 import { useListView } from './useListView';
 
 export const DELETE_DISTANCE = 96;
@@ -16,17 +18,18 @@ const RELEASE_TIMING = { duration: 160 };
  * rightward movement to the stack's back swipe, and vertical movement to the scroll view.
  */
 export const useSwipeToDelete = (isEnabled: boolean, onDelete: (itemId: string) => void) => {
-  const { listRef, rowOrder, viewState } = useListView();
-  const startY = useSharedValue(0);
+  const { clock } = useServices();
+  const { layout, rowOrder, viewState } = useListView();
+  const touchedItemIdRef = useRef<string | null>(null);
+  const completeSwipeRef = useRef<() => void>(noop);
+  const activationX = useSharedValue(0);
   const offsetX = useSharedValue(0);
 
-  const findSwipeableId = (y: number) => {
-    const itemId = listRef.current && findRowAt(listRef.current, y)?.itemId;
-    return itemId && itemId !== viewState.getState().edit?.itemId ? itemId : null;
-  };
-
   const beginTouch = (y: number, handlerTag: number) => {
-    if (findSwipeableId(y)) {
+    const itemId = layout.findRowAt(y)?.itemId;
+    const isSwipeable = itemId && itemId !== viewState.getState().edit?.itemId;
+    touchedItemIdRef.current = isSwipeable ? itemId : null;
+    if (isSwipeable) {
       rowOrder.setInteraction('touch', true);
     } else {
       GestureStateManager.fail(handlerTag);
@@ -35,42 +38,46 @@ export const useSwipeToDelete = (isEnabled: boolean, onDelete: (itemId: string) 
 
   const endTouch = () => rowOrder.setInteraction('touch', false);
 
-  const startSwipe = (y: number) => viewState.setState({ swipedItemId: findSwipeableId(y) });
+  const startSwipe = () => {
+    // The row of an earlier swipe may still be sliding out.
+    completeSwipeRef.current();
+    viewState.setState({ swipedItemId: touchedItemIdRef.current });
+  };
 
-  const endSwipe = (shouldDelete: boolean) => {
+  const releaseSwipe = (shouldDelete: boolean) => {
     const { swipedItemId } = viewState.getState();
-    viewState.setState({ swipedItemId: null });
-    if (swipedItemId && shouldDelete) {
-      onDelete(swipedItemId);
-    }
+    completeSwipeRef.current = once(() => {
+      viewState.setState({ swipedItemId: null });
+      if (swipedItemId && shouldDelete) {
+        onDelete(swipedItemId);
+      }
+    });
+    clock.setTimer(completeSwipeRef.current, RELEASE_TIMING.duration);
   };
 
   const gesture = usePanGesture({
     testID: 'swipe-to-delete',
     enabled: isEnabled,
+    maxPointers: 1,
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetX: ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onBegin: ({ y, handlerTag }) => {
-      startY.set(y);
+    onBegin: ({ x, y, handlerTag }) => {
+      activationX.set(x - ACTIVATION_DISTANCE);
       scheduleOnRN(beginTouch, y, handlerTag);
     },
     onActivate: () => {
-      // Interrupts the release of an earlier swipe, whose callback then completes that swipe.
       offsetX.set(0);
-      scheduleOnRN(startSwipe, startY.get());
+      scheduleOnRN(startSwipe);
     },
-    onUpdate: ({ translationX }) => {
-      offsetX.set(Math.min(0, translationX));
+    onUpdate: ({ x }) => {
+      offsetX.set(Math.min(0, x - activationX.get()));
     },
-    onDeactivate: ({ translationX, velocityX, canceled }) => {
-      const projectedX = translationX + velocityX * FLICK_PROJECTION_SECONDS;
-      const shouldDelete = !canceled && projectedX < -DELETE_DISTANCE;
-      offsetX.set(
-        withTiming(shouldDelete ? -Size.column : 0, RELEASE_TIMING, () =>
-          scheduleOnRN(endSwipe, shouldDelete),
-        ),
-      );
+    onDeactivate: ({ x, velocityX, canceled }) => {
+      const projectedX = x + velocityX * FLICK_PROJECTION_SECONDS;
+      const shouldDelete = !canceled && activationX.get() - projectedX > DELETE_DISTANCE;
+      offsetX.set(withTiming(shouldDelete ? -Size.column : 0, RELEASE_TIMING));
+      scheduleOnRN(releaseSwipe, shouldDelete);
     },
     onFinalize: () => scheduleOnRN(endTouch),
   });
