@@ -9,6 +9,9 @@ import {
   type TaggedRecord,
 } from '../types/records';
 
+/** A schema that transforms nothing, so a valid input can be used without a copy. */
+export type Validator<Value> = ZodType<Value, Value>;
+
 /** Ids become part of storage keys and CloudKit record names, which limits their characters. */
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 
@@ -56,16 +59,16 @@ const itemSchema = z.looseObject({
 
 const markerSchema = z.looseObject({ ...stampedShape, isPurged: z.literal(true) });
 
-export const categoryOrMarkerSchema: ZodType<Category | Marker> = categorySchema.or(markerSchema);
+export const categoryOrMarkerSchema: Validator<Category | Marker> = categorySchema.or(markerSchema);
 
-export const checklistOrMarkerSchema: ZodType<Checklist | Marker> =
+export const checklistOrMarkerSchema: Validator<Checklist | Marker> =
   checklistSchema.or(markerSchema);
 
-export const itemOrMarkerSchema: ZodType<Item | ItemMarker> = itemSchema.or(
+export const itemOrMarkerSchema: Validator<Item | ItemMarker> = itemSchema.or(
   markerSchema.extend({ checklistId: idSchema }),
 );
 
-export const taggedRecordSchema: ZodType<TaggedRecord> = z.discriminatedUnion('kind', [
+export const taggedRecordSchema: Validator<TaggedRecord> = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('category'), record: categoryOrMarkerSchema }),
   z.object({ kind: z.literal('checklist'), record: checklistOrMarkerSchema }),
   z.object({ kind: z.literal('item'), record: itemOrMarkerSchema }),

@@ -125,7 +125,7 @@ export class SyncModel {
   private assertPermittedVersion(record: AnyRecord, edits: Edit[]): void {
     const stamp = Date.parse(record.updatedAt);
     assert.ok(
-      record.deletedAt !== null || stamp > getLatestStamp(edits.filter(isDeletion)),
+      record.deletedAt !== null || !getLatestEdits(edits).some(isDeletion),
       `Record ${record.id} returned without an edit newer than its deletion.`,
     );
     assert.ok(

@@ -1,8 +1,9 @@
-import { z, type ZodType } from 'zod';
+import { z } from 'zod';
 import {
   categoryOrMarkerSchema,
   checklistOrMarkerSchema,
   itemOrMarkerSchema,
+  type Validator,
 } from '../../domain/recordSchemas';
 import type {
   Category,
@@ -31,14 +32,17 @@ export type CategoryEntry = Entry<Category | Marker>;
 export type ListEntry = Entry<Checklist | Marker>;
 export type ItemEntry = Entry<Item | ItemMarker>;
 
-const createEntrySchema = <Value>(recordSchema: ZodType<Value>): ZodType<Entry<Value>> =>
-  z.object({
-    record: recordSchema,
-    sentEpoch: z.number().optional(),
-    retentionStart: z.number().optional(),
-    revertedTo: z.string().optional(),
-    progress: z.object({ doneCount: z.number(), totalCount: z.number() }).optional(),
-  });
+/** Compiled, because start-up validates the entry of every list. */
+const createEntrySchema = <Value>(recordSchema: Validator<Value>): Validator<Entry<Value>> =>
+  z.compile(
+    z.object({
+      record: recordSchema,
+      sentEpoch: z.number().optional(),
+      retentionStart: z.number().optional(),
+      revertedTo: z.string().optional(),
+      progress: z.object({ doneCount: z.number(), totalCount: z.number() }).optional(),
+    }),
+  );
 
 export const categoryEntrySchema = createEntrySchema(categoryOrMarkerSchema);
 export const listEntrySchema = createEntrySchema(checklistOrMarkerSchema);

@@ -1,5 +1,6 @@
-import { z, type ZodType } from 'zod';
+import { z } from 'zod';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/envelope';
+import type { Validator } from '../../domain/recordSchemas';
 import type { Stamped } from '../../types/records';
 import { splitIntoPages } from './pageLayout';
 import type { StorageContext } from './storageContext';
@@ -28,7 +29,7 @@ export class PagedCollection<Entry extends { record: Stamped }> {
 
   constructor(
     private readonly keyPrefix: string,
-    private readonly entrySchema: ZodType<Entry>,
+    private readonly entrySchema: Validator<Entry>,
     private readonly context: StorageContext,
   ) {}
 
@@ -36,17 +37,16 @@ export class PagedCollection<Entry extends { record: Stamped }> {
   loadPage(key: string, json: string): void {
     const decoded = decodeEnvelope(json, pageSchema);
     if (decoded.error) {
-      this.context.reportUnreadable(decoded.error);
+      this.context.reportUnreadable(key, decoded.error);
       return;
     }
     const page: Page<Entry> = { key, slots: [], unreadableEntries: [] };
     for (const rawEntry of decoded.data) {
-      const parsed = this.entrySchema.safeParse(rawEntry);
-      if (parsed.success) {
-        this.loadEntry(parsed.data, page);
+      if (z.validate(this.entrySchema, rawEntry)) {
+        this.loadEntry(rawEntry, page);
       } else {
         page.unreadableEntries.push(rawEntry);
-        this.context.reportUnreadable('corrupt');
+        this.context.reportUnreadable(key, 'corrupt');
       }
     }
     if (!this.openPage || page.slots.length < this.openPage.slots.length) {

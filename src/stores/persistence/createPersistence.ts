@@ -19,6 +19,8 @@ export interface PersistenceCore
   assertReady(): void;
   /** Returns the key prefixes that existed when `loadData` ran. */
   getStoredPrefixes(): string[];
+  /** Returns the keys read so far whose value is wholly or partly unreadable. */
+  getUnreadableKeys(): string[];
   /** Reads the keys that existed under `keyPrefix` when `loadData` ran. */
   readStoredValues(keyPrefix: string): Promise<StoredValues>;
 }
@@ -39,10 +41,12 @@ export const createPersistence = ({
       setState({ hasWriteError });
     }
   });
+  const unreadableKeys = new Set<string>();
   const context: StorageContext = {
     scheduleWrite: writeQueue.scheduleWrite,
     createKey: keyPrefix => keyPrefix + idGenerator.createId(),
-    reportUnreadable: reason => {
+    reportUnreadable: (key, reason) => {
+      unreadableKeys.add(key);
       // "newerVersion" takes precedence, because the user can resolve it by updating the app.
       const { unreadableData } = status.getState();
       if (unreadableData !== reason && unreadableData !== 'newerVersion') {
@@ -100,6 +104,7 @@ export const createPersistence = ({
       }
     },
     getStoredPrefixes: () => Object.keys(keysByPrefix),
+    getUnreadableKeys: () => Array.from(unreadableKeys),
     loadData: () => (currentLoad ??= runLoad()),
     createDocumentStore: (key, schema, defaults) => {
       const keyPrefix = `documents/${key}/`;

@@ -57,12 +57,12 @@ export const createDocument = <State extends object>(
     copies.forEach((json, key) => {
       const copy = decodeEnvelope(json, copySchema);
       if (copy.error) {
-        context.reportUnreadable(copy.error);
+        context.reportUnreadable(key, copy.error);
         return;
       }
       const parsedState = schema.safeParse({ ...defaults, ...copy.data.state });
       if (!parsedState.success) {
-        context.reportUnreadable('corrupt');
+        context.reportUnreadable(key, 'corrupt');
       } else if (copy.data.revision > revision) {
         storageKey = key;
         storedState = copy.data.state;

@@ -5,5 +5,5 @@ import type { WriteQueue } from './writeQueue';
 export interface StorageContext extends Pick<WriteQueue, 'scheduleWrite'> {
   /** Returns a key that was never used, so writing it cannot overwrite data that was not read. */
   createKey(keyPrefix: string): string;
-  reportUnreadable(reason: UnreadableReason): void;
+  reportUnreadable(key: string, reason: UnreadableReason): void;
 }

@@ -8,18 +8,13 @@ import type { Entitlement } from '../../types/billing';
 import type { Settings } from '../../types/settings';
 import type { SyncProgress, SyncStatus } from '../../types/sync';
 import type { Database } from '../library/database';
-import type {
-  DocumentStore,
-  LibraryStore,
-  Persistence,
-  ReadonlyStore,
-  SyncController,
-} from '../types';
+import type { PersistenceCore } from '../persistence/createPersistence';
+import type { DocumentStore, LibraryStore, ReadonlyStore, SyncController } from '../types';
 import { runSync } from './runSync';
 import { INITIAL_SYNC_STATE, syncStateSchema } from './syncState';
 
 interface EngineContext extends Pick<Services, 'syncStore' | 'clock' | 'connectivity'> {
-  persistence: Persistence;
+  persistence: PersistenceCore;
   settings: DocumentStore<Settings>;
   entitlement: ReadonlyStore<Entitlement>;
   database: Database;

@@ -6,13 +6,14 @@ import type { Database } from '../library/database';
 import type { Entry } from '../library/entries';
 import type { PurgeCriteria } from '../library/purge';
 import type { YieldIfDue } from '../library/timeSlicer';
-import type { DocumentStore, Persistence } from '../types';
+import type { PersistenceCore } from '../persistence/createPersistence';
+import type { DocumentStore } from '../types';
 import type { SyncState } from './syncState';
 
 /** What the steps of one sync run share. All items are loaded. */
 export interface RunContext {
   database: Database;
-  persistence: Pick<Persistence, 'flushWrites'>;
+  persistence: Pick<PersistenceCore, 'flushWrites' | 'getUnreadableKeys'>;
   syncState: DocumentStore<SyncState>;
   /** Each call rejects if the run was cancelled or the iCloud account has changed. */
   cloud: Pick<SyncStore, 'pull' | 'push'>;

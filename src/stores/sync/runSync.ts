@@ -1,3 +1,4 @@
+import { isSubset } from 'es-toolkit';
 import { getSyncErrorCode, SyncError } from '../../domain/sync/SyncError';
 import type { SyncStore } from '../../services/syncStore';
 import { createTimeSlicer } from '../library/timeSlicer';
@@ -55,6 +56,15 @@ const exchangeChanges = async (context: RunContext): Promise<void> => {
   }
 };
 
+/** Requests a full pull, once for each unreadable key, to get its records back from iCloud. */
+const recoverUnreadableData = ({ persistence, syncState }: RunOptions) => {
+  const unreadableKeys = persistence.getUnreadableKeys();
+  if (!isSubset(syncState.getState().recoveredKeys, unreadableKeys)) {
+    syncState.updateState({ cursor: null });
+  }
+  syncState.updateState({ recoveredKeys: unreadableKeys });
+};
+
 /** Performs one sync run. If it rejects, everything unsent stays queued. */
 export const runSync = async (options: RunOptions): Promise<void> => {
   const { syncState, library, clock } = options;
@@ -69,6 +79,7 @@ export const runSync = async (options: RunOptions): Promise<void> => {
     syncState.updateState({ accountId, cursor: null });
   }
   await library.loadAllItems();
+  recoverUnreadableData(options);
 
   const context: RunContext = {
     ...options,

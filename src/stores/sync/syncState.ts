@@ -10,6 +10,8 @@ export const syncStateSchema = z.object({
    * small write, until the pull or a push shows that iCloud holds it. 0 before the first sync.
    */
   epoch: z.int(),
+  /** Unreadable storage keys whose records have already been requested from iCloud again. */
+  recoveredKeys: z.array(z.string()),
   /** Why sync is waiting for the user. */
   stopReason: z.enum(['signedOut', 'accountChanged', 'cloudDataDeleted']).nullable(),
 });
@@ -20,5 +22,6 @@ export const INITIAL_SYNC_STATE: SyncState = {
   accountId: null,
   cursor: null,
   epoch: 0,
+  recoveredKeys: [],
   stopReason: null,
 };

@@ -61,6 +61,22 @@ describe('stored formats', () => {
     expect([...device.storage.values.values()].join().match(/isPurged/g)).toHaveLength(2);
   });
 
+  test.each(['lists/', 'items/'])(
+    'a corrupt page under %s is restored from iCloud',
+    async prefix => {
+      const { deviceA, deviceB } = await startDevicePair();
+      const { values } = deviceA.storage;
+      values.set(
+        [...values.keys()].find(key => key.startsWith(prefix)),
+        '{"version":1,"da',
+      );
+      await deviceA.restartApp();
+      expect(deviceA.getRecords()).not.toEqual(deviceB.getRecords());
+      await deviceA.syncNow();
+      expect(deviceA.getRecords()).toEqual(deviceB.getRecords());
+    },
+  );
+
   test('a field that a newer version added survives an edit', async () => {
     const { cloud, deviceA, deviceB, listId, syncBoth } = await startDevicePair();
     editPayload(cloud, 'Tent', json =>
