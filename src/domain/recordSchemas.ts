@@ -16,7 +16,7 @@ export type Validator<Value> = ZodType<Value, Value>;
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 /** The fixed precision makes string order equal to time order. */
-export const timestampSchema = z.iso.datetime({ precision: 3 });
+const timestampSchema = z.iso.datetime({ precision: 3 });
 
 const stampedShape = {
   id: idSchema,

@@ -1,12 +1,12 @@
 import type { TaggedRecord } from '../types/records';
 
-export type CloudAccount =
+type CloudAccount =
   | { state: 'available'; accountId: string }
   | { state: 'signedOut' }
   /** The state is unknown for now. Nothing may be concluded from it. */
   | { state: 'unavailable' };
 
-export interface PullPage {
+interface PullPage {
   /** Unreadable records are omitted. */
   records: TaggedRecord[];
   /** Keys of records that were removed outside the app, which itself only writes markers. */

@@ -17,7 +17,7 @@ import type {
 import type { Settings } from '../types/settings';
 import type { SyncStatus } from '../types/sync';
 
-export type { CategoryNameError, Suggestion };
+export type { Suggestion };
 
 export type ReadonlyStore<State> = Pick<
   StoreApi<State>,

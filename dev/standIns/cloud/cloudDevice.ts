@@ -13,7 +13,7 @@ export const DEFAULT_ACCOUNT_NAME = '_primary';
 /** CloudKit accepts up to 255 ASCII characters, and reserves a leading underscore. */
 const RECORD_NAME_PATTERN = /^(?!_)[ -~]{1,255}$/;
 
-export type CloudMethod = Exclude<keyof Spec, 'getConstants'>;
+type CloudMethod = Exclude<keyof Spec, 'getConstants'>;
 
 export interface CloudLimits {
   maxPageSize: number;

@@ -21,11 +21,12 @@ export const isListDueForPurge = (
   criteria: PurgeCriteria,
 ): boolean => {
   const entry = database.lists.getEntry(listId);
-  return (
-    entry !== undefined &&
-    isDue(entry, criteria) &&
-    !database.items.getCollection(listId).getEntries().some(criteria.isProtected)
-  );
+  if (!entry || !isDue(entry, criteria)) {
+    return false;
+  }
+  // Items received for an already purged list are never sent, so nothing protects them.
+  const itemEntries = database.items.getCollection(listId).getEntries();
+  return isMarker(entry.record) || !itemEntries.some(criteria.isProtected);
 };
 
 /** Returns a marker for each category that is due. */

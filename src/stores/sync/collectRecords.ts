@@ -1,8 +1,12 @@
+import { isMarker } from '../../domain/records';
 import type { Stamped, TaggedRecord } from '../../types/records';
 import type { Entry } from '../library/entries';
 import type { RunContext } from './runContext';
 
-/** Returns the records whose entry satisfies `predicate`: categories, then lists, then items. */
+/**
+ * Returns the sendable records whose entry satisfies `predicate`: categories, lists, then items.
+ * An item received for a purged list is not sendable, since only its sender can refill that list.
+ */
 export const collectRecords = async (
   { database, yieldIfDue }: RunContext,
   predicate: (entry: Entry<Stamped>) => boolean,
@@ -18,7 +22,9 @@ export const collectRecords = async (
   for (const listEntry of listEntries) {
     const itemEntries = database.items.getCollection(listEntry.record.id).getEntries();
     for (const { record } of itemEntries.filter(predicate)) {
-      records.push({ kind: 'item', record });
+      if (isMarker(record) || !isMarker(listEntry.record)) {
+        records.push({ kind: 'item', record });
+      }
     }
     await yieldIfDue();
   }

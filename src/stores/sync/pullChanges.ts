@@ -1,4 +1,4 @@
-import { getListId, getRecordKey, isLive, isMarker, mapTaggedRecord } from '../../domain/records';
+import { getListId, getRecordKey, isLive, isMarker } from '../../domain/records';
 import { selectWinner } from '../../domain/sync/merge';
 import type { TaggedRecord } from '../../types/records';
 import type { Change } from '../library/database';
@@ -35,14 +35,13 @@ const planMerge = (context: RunContext, pull: PullState, remote: TaggedRecord): 
     return [accepted];
   }
   pull.deferredMarkers.delete(getRecordKey(remote));
-  const localVersion = mapTaggedRecord(local, record => record);
   const winner = selectWinner(local.record, remote.record);
   if (winner === 'identical') {
-    return isUnsent(context, local) ? [{ ...localVersion, sentEpoch: accepted.sentEpoch }] : [];
+    return isUnsent(context, local) ? [{ ...local, sentEpoch: accepted.sentEpoch }] : [];
   }
   if (winner === 'existing') {
     // A stale device's refill can replace a version that was already sent, so it is sent again.
-    return isUnsent(context, local) ? [] : [localVersion];
+    return isUnsent(context, local) ? [] : [{ ...local, sentEpoch: undefined }];
   }
   if (isMarker(remote.record) && !isMarker(local.record)) {
     pull.deferredMarkers.set(getRecordKey(remote), remote);

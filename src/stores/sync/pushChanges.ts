@@ -9,9 +9,9 @@ import { getPurgeCriteria, isCurrentVersion, isUnsent, type RunContext } from '.
 
 const BATCH_SIZE = 200;
 
-interface PushOutcome extends Pick<PushResult, 'newerRecords' | 'failure'> {
-  /** True if iCloud now holds versions that this device has not merged. */
-  needsPull: boolean;
+interface PushOutcome extends Pick<PushResult, 'failure'> {
+  /** Versions in iCloud that this device has yet to merge: newer edits, and its own markers. */
+  unmergedRecords: TaggedRecord[];
 }
 
 const pushInBatches = async (
@@ -89,12 +89,12 @@ export const pushChanges = async (context: RunContext): Promise<PushOutcome> => 
   const purgeResults = await pushInOrder(context, await collectDueMarkers(context));
 
   const results = [...editResults, ...purgeResults];
-  const newerRecords = results.flatMap(result => result.newerRecords);
   const failures = results.map(result => result.failure).filter(failure => failure !== null);
   return {
-    newerRecords,
     failure: failures.includes('cloudFull') ? 'cloudFull' : (failures[0] ?? null),
-    needsPull:
-      newerRecords.length > 0 || purgeResults.some(result => result.savedRecords.length > 0),
+    unmergedRecords: [
+      ...results.flatMap(result => result.newerRecords),
+      ...purgeResults.flatMap(result => result.savedRecords),
+    ],
   };
 };

@@ -39,13 +39,13 @@ export const resolveMarkers = (
     markers,
     ({ kind, record }) => kind === 'checklist' || isLive(record),
   );
-  if (listId === null || listPurgeMarkers.length === 0) {
+  const canRefill =
+    listId !== null && getUnpurgedRecord(database.lists.getEntry(listId)) !== undefined;
+  if (!canRefill || listPurgeMarkers.length === 0) {
     return markers.map(acceptMarker);
   }
 
-  const isListOutliving =
-    getUnpurgedRecord(database.lists.getEntry(listId)) !== undefined &&
-    !markers.some(marker => marker.kind === 'checklist');
+  const isListOutliving = !markers.some(marker => marker.kind === 'checklist');
   if (isListOutliving && isListDueForPurge(database, listId, getPurgeCriteria(context))) {
     // A purge sends the list's marker last. This one was interrupted, and this run completes it.
     return null;

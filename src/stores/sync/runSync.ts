@@ -47,11 +47,15 @@ const createGuardedCloud = (options: RunOptions, canRecreate: boolean): RunConte
 const exchangeChanges = async (context: RunContext): Promise<void> => {
   await pullChanges(context);
   let outcome = await pushChanges(context);
-  for (let count = 1; outcome.needsPull && count < MAX_EXCHANGE_COUNT; count += 1) {
-    await pullChanges(context, outcome.newerRecords);
+  for (
+    let count = 1;
+    outcome.unmergedRecords.length > 0 && count < MAX_EXCHANGE_COUNT;
+    count += 1
+  ) {
+    await pullChanges(context, outcome.unmergedRecords);
     outcome = await pushChanges(context);
   }
-  if (outcome.failure || outcome.needsPull) {
+  if (outcome.failure || outcome.unmergedRecords.length > 0) {
     throw new SyncError(outcome.failure === 'cloudFull' ? 'cloudFull' : 'failed');
   }
 };

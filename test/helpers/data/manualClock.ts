@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import type { Clock } from '../../../src/services/clock';
 
-export const START_TIME = Date.parse('2027-01-15T09:00:00.000Z');
+const START_TIME = Date.parse('2027-01-15T09:00:00.000Z');
 
 export interface ManualClock extends Clock {
   /** Lets `durationMs` elapse, firing each timer that becomes due, in order. */

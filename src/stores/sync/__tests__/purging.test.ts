@@ -109,6 +109,18 @@ test('B restores the list while A is purging it: A puts its items back in iCloud
   expect(newDevice.getItemLabels(listId)).toEqual(['Tent', 'Map']);
 });
 
+test('an item received for a purged list is not uploaded to an emptied cloud', async () => {
+  const { cloud, deviceA, deviceB, listId, dumpCloud } = await purgeListOnA();
+  deviceB.addItem(listId, 'Torch');
+  deviceB.cloudDevice.faults.beforeRecordSave = recordName =>
+    recordName.startsWith('checklist') ? { code: 'internalError' } : undefined;
+  await syncInOrder(deviceB, deviceA);
+  expect(deviceA.getItemLabels(listId)).toContain('Torch');
+  cloud.getAccount().removeZone('notFound');
+  await deviceA.syncNow();
+  expect(dumpCloud()).not.toContain('Torch');
+});
+
 test('the 30 days count from when the device received the deletion', async () => {
   const { deviceB, listId, advanceDays, readBoth } = await deleteListOnA();
   advanceDays(20);
