@@ -65,7 +65,7 @@ textarea {
 }
 
 /* A switch has the shape of the iOS control. The library sets these properties inline. */
-div:has(> input[role='switch']) {
+[role='switch'] div:has(> input) {
   width: 51px !important;
   height: 31px !important;
   > :first-child {

@@ -116,6 +116,17 @@ test('a finger scrolls the rows', async ({ page }) => {
   await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(200);
 });
 
+test('a finger scrolls from the handle column of sunk rows', async ({ page }) => {
+  await createList(page, 'Done');
+  await pasteItems(page, '[x] Packed\n'.repeat(30));
+  await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(800);
+  const pointer = await pressPointer(page, 'touch', { x: 370, y: 200 });
+  await pointer.moveTo({ y: 600 });
+  await pointer.release();
+
+  await expect.poll(() => getScrollOffset(page)).toBeLessThan(700);
+});
+
 test('after auto-scroll in 2,000 rows, the row lands under the pointer', async ({ page }) => {
   await openSeededList(page, 2000);
   const pointer = await pressDragHandle(page, 'Item 2');

@@ -3,11 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { findItem, useListView, useViewState } from '../../hooks/listDetail/useListView';
+import { findItem, useIsSunk, useListView, useViewState } from '../../hooks/listDetail/useListView';
 import type { RowCommands } from '../../hooks/listDetail/useRowCommands';
 import { useLibrary } from '../../hooks/useStores';
 import type { Checklist } from '../../types/records';
-import { CheckMark, IconButton, Touchable } from '../common';
+import { CheckMark, Touchable } from '../common';
+import { DragHandle } from './DragHandle';
 import { ItemEditor } from './ItemEditor';
 import { ItemLabel } from './ItemLabel';
 import { CHECK_MARKS, useRowStyles } from './rowStyles';
@@ -27,11 +28,11 @@ export const ItemRow = memo(({ itemId, list, commands, swipeOffsetX }: ItemRowPr
   const item = useLibrary(state => findItem(state, listId, itemId));
   const isEditing = useViewState(state => state.edit?.itemId === itemId);
   const isSwiped = useViewState(state => state.swipedItemId === itemId);
+  const isSunk = useIsSunk(itemId);
   if (!item) {
     return null;
   }
   const isReadOnly = list.deletedAt !== null;
-  const isSunk = list.sinkCompleted && item.done;
   const accessibilityActions = commands.accessibilityActions[isSunk ? 'sunk' : 'movable'];
 
   const checkbox = (
@@ -44,7 +45,7 @@ export const ItemRow = memo(({ itemId, list, commands, swipeOffsetX }: ItemRowPr
       onAccessibilityAction={({ nativeEvent }) =>
         commands.runAccessibilityAction(itemId, nativeEvent.actionName)
       }
-      onPress={() => commands.toggleItem(item)}
+      onPress={() => commands.toggleItem(itemId)}
       style={styles.checkbox}
     >
       <CheckMark isChecked={item.done} {...CHECK_MARKS[list.style]} />
@@ -61,7 +62,7 @@ export const ItemRow = memo(({ itemId, list, commands, swipeOffsetX }: ItemRowPr
         <Touchable
           label={t('listDetail.item.edit', { text: item.text })}
           disabled={isReadOnly}
-          onPress={() => commands.startEdit(item)}
+          onPress={() => commands.startEdit(itemId)}
           style={styles.label}
         >
           <ItemLabel item={item} listStyle={list.style} />
@@ -69,13 +70,10 @@ export const ItemRow = memo(({ itemId, list, commands, swipeOffsetX }: ItemRowPr
         {isSunk || isReadOnly ? (
           <View style={styles.handle} />
         ) : (
-          <IconButton
-            testID="drag-handle"
+          <DragHandle
+            itemId={itemId}
             label={t('listDetail.item.reorder', { text: item.text })}
-            icon="reorder-two-outline"
-            iconSize={20}
-            onPress={() => commands.openRowMenu(item)}
-            style={styles.handle}
+            onPress={commands.openRowMenu}
           />
         )}
       </View>

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { LIST_BOTTOM_PADDING } from '../../hooks/listDetail/createListLayout';
 import { useListView, useViewState } from '../../hooks/listDetail/useListView';
+import { useMovableRange } from '../../hooks/listDetail/useMovableRange';
 import { useRowReveal } from '../../hooks/listDetail/useRowReveal';
 import { useRowTransitions } from '../../hooks/listDetail/useRowTransitions';
 import { EmptyState } from '../common';
@@ -17,6 +18,8 @@ import { RowScrollView } from './RowScrollView';
 
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 250;
+/** Measures a screenful of rows in each layout pass when the list opens, instead of two. */
+const INITIAL_DRAW = { initialDrawBatchSize: 16 };
 
 type ItemRowsProps = Omit<ItemRowProps, 'itemId'>;
 
@@ -27,6 +30,7 @@ export const ItemRows = memo(({ list, commands, swipeOffsetX }: ItemRowsProps) =
   const isDragging = useViewState(state => state.drag !== null);
   const revealRequestedRow = useRowReveal();
   const endRowTransitions = useRowTransitions();
+  const refreshMovableRange = useMovableRange();
   const intro = useMemo(() => <ListIntro list={list} />, [list]);
 
   const renderRow = useCallback<ListRenderItem<string>>(
@@ -35,6 +39,16 @@ export const ItemRows = memo(({ list, commands, swipeOffsetX }: ItemRowsProps) =
     ),
     [commands, list, swipeOffsetX],
   );
+
+  const handleLayoutCommit = () => {
+    revealRequestedRow();
+    refreshMovableRange();
+  };
+
+  const handleScroll = () => {
+    endRowTransitions();
+    refreshMovableRange();
+  };
 
   const handleScrollBeginDrag = () => {
     rowOrder.setInteraction('scroll', true);
@@ -61,11 +75,12 @@ export const ItemRows = memo(({ list, commands, swipeOffsetX }: ItemRowsProps) =
         ) : null
       }
       drawDistance={DRAW_DISTANCE}
+      overrideProps={INITIAL_DRAW}
       scrollEnabled={!isDragging}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      onCommitLayoutEffect={revealRequestedRow}
-      onScroll={endRowTransitions}
+      onCommitLayoutEffect={handleLayoutCommit}
+      onScroll={handleScroll}
       onScrollBeginDrag={handleScrollBeginDrag}
       onScrollEndDrag={() => rowOrder.setInteraction('scroll', false)}
       contentContainerStyle={rowIds.length === 0 ? styles.emptyContent : styles.content}

@@ -1,10 +1,11 @@
 /** A drawing of a row with no controls, which a swipe or a drag moves in place of the row. */
 import { View } from 'react-native';
+import { useIsSunk } from '../../hooks/listDetail/useListView';
 import { useTheme } from '../../hooks/useTheme';
 import type { Checklist, Item } from '../../types/records';
 import { CheckMark, Icon } from '../common';
 import { ItemLabel } from './ItemLabel';
-import { CHECK_MARKS, useRowStyles } from './rowStyles';
+import { CHECK_MARKS, HANDLE_ICON, useRowStyles } from './rowStyles';
 
 interface RowCopyProps {
   item: Item;
@@ -14,7 +15,7 @@ interface RowCopyProps {
 export const RowCopy = ({ item, list }: RowCopyProps) => {
   const { colors } = useTheme();
   const styles = useRowStyles();
-  const isSunk = list.sinkCompleted && item.done;
+  const isSunk = useIsSunk(item.id);
   return (
     <View style={styles[list.style]}>
       <View style={styles.checkbox}>
@@ -24,7 +25,7 @@ export const RowCopy = ({ item, list }: RowCopyProps) => {
         <ItemLabel item={item} listStyle={list.style} />
       </View>
       <View style={styles.handle}>
-        {!isSunk && <Icon name="reorder-two-outline" color={colors.secondary} size={20} />}
+        {!isSunk && <Icon {...HANDLE_ICON} color={colors.secondary} />}
       </View>
     </View>
   );

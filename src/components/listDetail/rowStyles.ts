@@ -9,6 +9,8 @@ export const CHECK_MARKS = {
   compact: { shape: 'circle', size: 20 },
 } as const;
 
+export const HANDLE_ICON = { name: 'reorder-two-outline', size: 20 } as const;
+
 export const useRowStyles = createStylesHook(({ colors }) => {
   const row = { flexDirection: 'row', backgroundColor: colors.surface } as const;
   const dividedRow = {

@@ -10,7 +10,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../useServices';
 import { createDragController, type DragController } from './createDragController';
-import { useListView } from './useListView';
+import { useListView, useViewState } from './useListView';
 
 export const DRAG_HANDLE_WIDTH = 52;
 /** Below the distance at which a native scroll view starts to scroll, so that the drag wins. */
@@ -28,6 +28,8 @@ export const useDragToReorder = (
 ) => {
   const { clock, haptics } = useServices();
   const listView = useListView();
+  const { movableRange } = listView;
+  const isEditing = useViewState(state => state.edit !== null);
   const touchedRowRef = useRef<DragController | null>(null);
   const controllerRef = useRef<DragController | null>(null);
   const startY = useSharedValue(0);
@@ -36,12 +38,8 @@ export const useDragToReorder = (
 
   useEffect(() => () => controllerRef.current?.stopTracking(), []);
 
-  /** Leaves the touch to the scroll view where there is no movable row. */
-  const beginTouch = (y: number, handlerTag: number) => {
+  const beginTouch = (y: number) => {
     touchedRowRef.current = createDragController(listView, y);
-    if (!touchedRowRef.current) {
-      GestureStateManager.fail(handlerTag);
-    }
   };
 
   const startDrag = () => {
@@ -81,8 +79,14 @@ export const useDragToReorder = (
 
   const onBegin = ({ y, handlerTag }: PanGestureBeginEvent) => {
     'worklet';
+    const { top, bottom } = movableRange.get();
+    if (y < top || y > bottom) {
+      // Leaves the touch to the scroll view.
+      GestureStateManager.fail(handlerTag);
+      return;
+    }
     startY.set(y);
-    scheduleOnRN(beginTouch, y, handlerTag);
+    scheduleOnRN(beginTouch, y);
   };
 
   const onActivate = ({ y }: PanGestureActiveEvent) => {
@@ -114,7 +118,8 @@ export const useDragToReorder = (
     onDeactivate,
   });
   const longPressGesture = usePanGesture({
-    enabled: isEnabled,
+    // In an editor, a long press selects text.
+    enabled: isEnabled && !isEditing,
     maxPointers: 1,
     // A slow tap on a checkbox must still tick it.
     hitSlop: { left: -DRAG_HANDLE_WIDTH },

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { createContext, useLayoutEffect, useMemo, useRef, type RefObject } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { RowDrag } from '../../domain/listDetail/rowGeometry';
 import type { LibraryState } from '../../stores/types';
@@ -33,6 +34,8 @@ export interface ListView {
   listId: string;
   listRef: RefObject<FlashListRef<string> | null>;
   layout: ListLayout;
+  /** Where the movable rows are in the viewport, for gestures to read on the UI thread. */
+  movableRange: SharedValue<{ top: number; bottom: number }>;
   rowOrder: RowOrderStore;
   viewState: StoreApi<ViewState>;
 }
@@ -52,15 +55,17 @@ export const useListViewValue = (listId: string): ListView => {
   const { library } = useStores();
   const { clock } = useServices();
   const listRef = useRef<FlashListRef<string>>(null);
+  const movableRange = useSharedValue({ top: 0, bottom: 0 });
   const listView = useMemo(
     (): ListView => ({
       listId,
       listRef,
       layout: createListLayout(listRef),
+      movableRange,
       rowOrder: createRowOrderStore(library, clock, listId),
       viewState: createStore(() => INITIAL_VIEW_STATE),
     }),
-    [clock, library, listId],
+    [clock, library, listId, movableRange],
   );
   useLayoutEffect(() => listView.rowOrder.subscribeToLibrary(), [listView]);
   return listView;
@@ -70,6 +75,9 @@ export const useListView = (): ListView => useRequiredContext(ListViewContext, '
 
 export const useViewState = <Slice>(selectSlice: (state: ViewState) => Slice): Slice =>
   useStore(useListView().viewState, selectSlice);
+
+export const useIsSunk = (itemId: string): boolean =>
+  useStore(useListView().rowOrder, order => order.rowIds.includes(itemId, order.movableCount));
 
 export const findItem = (state: LibraryState, listId: string, itemId: string): Item | undefined =>
   state.itemsByListId.get(listId)?.get(itemId);

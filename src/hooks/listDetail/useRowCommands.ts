@@ -33,16 +33,21 @@ export const useRowCommands = () => {
   const editing = useItemEditing();
 
   return useMemo(() => {
-    /** A press during a swipe or a drag is accidental. */
-    const ignoreDuringGesture = (handlePress: (item: Item) => void) => (item: Item) => {
+    /** The handler ignores a press during a swipe or a drag, which is accidental. */
+    const createPressHandler = (handlePress: (item: Item) => void) => (itemId: string) => {
+      const item = findItem(library.getState(), listId, itemId);
       const { drag, swipedItemId } = viewState.getState();
-      if (!drag && !swipedItemId) {
+      if (item && !drag && !swipedItemId) {
         handlePress(item);
       }
     };
 
     const toggleItem = ({ id }: Item) => {
       haptics.triggerFeedback('toggle');
+      if (viewState.getState().revealRequest?.itemId === id) {
+        // The list must not scroll after the row when it sinks.
+        viewState.setState({ revealRequest: null });
+      }
       rowOrder.pinRow(id);
       items.toggleItem(listId, id);
     };
@@ -110,9 +115,9 @@ export const useRowCommands = () => {
     };
 
     return {
-      toggleItem: ignoreDuringGesture(toggleItem),
-      startEdit: ignoreDuringGesture(editing.startEdit),
-      openRowMenu: ignoreDuringGesture(openRowMenu),
+      toggleItem: createPressHandler(toggleItem),
+      startEdit: createPressHandler(editing.startEdit),
+      openRowMenu: createPressHandler(openRowMenu),
       deleteItem,
       moveItemToIndex,
       runAccessibilityAction,

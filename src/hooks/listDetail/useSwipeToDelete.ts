@@ -1,6 +1,6 @@
 import { noop, once } from 'es-toolkit';
 import { useRef } from 'react';
-import { GestureStateManager, usePanGesture } from 'react-native-gesture-handler';
+import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Size } from '../../constants/theme';
@@ -25,15 +25,11 @@ export const useSwipeToDelete = (isEnabled: boolean, onDelete: (itemId: string) 
   const activationX = useSharedValue(0);
   const offsetX = useSharedValue(0);
 
-  const beginTouch = (y: number, handlerTag: number) => {
+  const beginTouch = (y: number) => {
     const itemId = layout.findRowAt(y)?.itemId;
     const isSwipeable = itemId && itemId !== viewState.getState().edit?.itemId;
     touchedItemIdRef.current = isSwipeable ? itemId : null;
-    if (isSwipeable) {
-      rowOrder.setInteraction('touch', true);
-    } else {
-      GestureStateManager.fail(handlerTag);
-    }
+    rowOrder.setInteraction('touch', true);
   };
 
   const endTouch = () => rowOrder.setInteraction('touch', false);
@@ -62,9 +58,9 @@ export const useSwipeToDelete = (isEnabled: boolean, onDelete: (itemId: string) 
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetX: ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onBegin: ({ x, y, handlerTag }) => {
+    onBegin: ({ x, y }) => {
       activationX.set(x - ACTIVATION_DISTANCE);
-      scheduleOnRN(beginTouch, y, handlerTag);
+      scheduleOnRN(beginTouch, y);
     },
     onActivate: () => {
       offsetX.set(0);
