@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { PRODUCT_IDS } from '../../contract/products';
+import { DEFAULT_SUBSCRIPTION_DETAILS } from '../../src/domain/pro/subscription';
 import type { Billing } from '../../src/services/billing';
 import type { Clock } from '../../src/services/clock';
 import type { Product, StoreEntitlement } from '../../src/types/billing';
@@ -33,15 +34,7 @@ export interface BillingState {
 
 export const INITIAL_BILLING_STATE: BillingState = {
   mode: 'normal',
-  entitlement: {
-    isPro: false,
-    productId: null,
-    expiresAt: null,
-    willRenew: false,
-    isInGracePeriod: false,
-    receipt: null,
-    renewalInfo: null,
-  },
+  entitlement: { ...DEFAULT_SUBSCRIPTION_DETAILS, isPro: false, productId: null, expiresAt: null },
 };
 
 /** An App Store with two fixed products, which grants or ends Pro on command. */

@@ -13,7 +13,7 @@ import {
 } from '../../contract/ai';
 
 /** `error` is null if no response arrived, or if its body is not one of the API's. */
-export type AiResult =
+type AiResult =
   { response: AiResponse; error?: never } | { response?: never; error: ErrorResponse | null };
 
 export interface AiClient {

@@ -26,17 +26,17 @@ export const CheckoutActions = ({ checkout, product }: CheckoutActionsProps) => 
     <>
       {product && (
         <>
+          <AppText variant="caption" color="secondary" style={styles.renewalSummary}>
+            {t('pro.renewalSummary', {
+              price: t(`pro.plans.${product.plan}.price`, { displayPrice: product.displayPrice }),
+            })}
+          </AppText>
           <Button
             label={t(`pro.plans.${product.plan}.buy`)}
             isBusy={checkout.isPurchasing}
             isDisabled={checkout.isRestoring}
             onPress={() => checkout.purchaseProduct(product.id)}
           />
-          <AppText variant="caption" color="secondary" style={styles.renewalSummary}>
-            {t('pro.renewalSummary', {
-              price: t(`pro.plans.${product.plan}.price`, { displayPrice: product.displayPrice }),
-            })}
-          </AppText>
         </>
       )}
       <View style={styles.links}>

@@ -18,7 +18,7 @@ export const ClearCompletedOffer = ({ listId }: ClearCompletedOfferProps) => {
     // The screen loses focus on the first call, so a double tap goes back once.
     if (navigation.isFocused()) {
       const undo = items.clearCompletedItems(listId);
-      showToast(t('pro.clearCompleted.cleared', { count: doneCount }), undo);
+      showToast(t('listDetail.menu.cleared', { count: doneCount }), undo);
       navigation.goBack();
     }
   };
@@ -26,13 +26,13 @@ export const ClearCompletedOffer = ({ listId }: ClearCompletedOfferProps) => {
   const handlePress = () =>
     library
       .loadItems(listId)
-      .then(clearItemsAndClose, () => showToast(t('pro.clearCompleted.failed')));
+      .then(clearItemsAndClose, () => showToast(t('listDetail.loadFailedTitle')));
 
   return doneCount === 0 ? null : (
     <Notice
       icon="checkmark-done"
-      message={t('pro.clearCompleted.offer', { count: doneCount })}
-      action={{ label: t('pro.clearCompleted.action'), onPress: handlePress }}
+      message={t('pro.tickedItems', { count: doneCount })}
+      action={{ label: t('listDetail.menu.clearCompleted'), onPress: handlePress }}
     />
   );
 };

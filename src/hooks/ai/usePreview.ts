@@ -79,7 +79,7 @@ export const usePreview = ({ navigation, route }: ScreenProps<'AiPreview'>) => {
       return;
     }
     const { undo } = stores.items.addItems(listId, keptItems);
-    showToast(t('ai.preview.added', { count: keptItems.length }), undo);
+    showToast(t('listDetail.add.pasted', { count: keptItems.length }), undo);
     disableLeaveGuard();
     navigation.popTo('ListDetail', { listId });
   };

@@ -13,7 +13,7 @@ export const ai = {
     'Generations return on {{resetsAt, datetime(month: long; day: numeric; hour: numeric; minute: numeric)}}',
   suggest: {
     hint: 'The AI proposes what this list is missing.',
-    sentItems_zero: 'Only the title is sent, as the list has no items yet.',
+    sentItems_zero: 'Its title is sent. It has no items to send yet.',
     sentItems_one: 'Its title and its item are sent, so that nothing is repeated.',
     sentItems_other: 'Its title and {{count}} items are sent, so that nothing is repeated.',
     capacity_zero: 'This list is full on the free plan.',
@@ -31,15 +31,11 @@ export const ai = {
   preview: {
     title: 'Preview',
     summary: '{{keptCount}} of {{totalCount}} kept. Tap an item to edit it.',
-    editItem: 'Edit {{text}}',
-    itemField: 'Item text',
     blankItem: 'Empty item',
     blankItemError: 'Type something, or untick this item.',
     regenerate: 'Regenerate',
     createList: 'Create list',
     addToList: 'Add to list',
-    added_one: 'Added {{count}} item',
-    added_other: 'Added {{count}} items',
     errors: {
       invalidItems: 'Some items are empty or too long. Fix or untick them.',
       noItems: 'Keep at least one item.',

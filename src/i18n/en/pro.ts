@@ -52,7 +52,7 @@ export const pro = {
     monthly: { title: 'Monthly', price: '{{displayPrice}} a month', buy: 'Buy monthly' },
   },
   productsUnavailable: "Couldn't load the plans from the App Store. Check your connection.",
-  renewalSummary: '{{price}}. Renews automatically until you cancel.',
+  renewalSummary: 'Renews automatically at {{price}}.',
   renewalTerms:
     'Payment is charged to your Apple Account. To avoid the next charge, cancel in your App Store settings at least 24 hours before the period ends. Your lists stay yours either way.',
   results: {
@@ -66,14 +66,8 @@ export const pro = {
     restoreCancelled: 'Restore cancelled.',
     restoreFailed: "Couldn't restore purchases. Check your connection and try again.",
   },
-  clearCompleted: {
-    offer_one: '{{count}} ticked item counts towards the limit.',
-    offer_other: '{{count}} ticked items count towards the limit.',
-    action: 'Clear completed',
-    cleared_one: 'Cleared {{count}} item',
-    cleared_other: 'Cleared {{count}} items',
-    failed: "Couldn't open this list. Try again.",
-  },
+  tickedItems_one: '{{count}} ticked item counts towards the limit.',
+  tickedItems_other: '{{count}} ticked items count towards the limit.',
   settings: {
     title: 'Subscription',
     freePlan: 'Free plan',
