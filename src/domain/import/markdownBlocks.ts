@@ -4,9 +4,9 @@ import type { ReportProgress } from './progress';
 
 const MIN_CHUNK_LENGTH = 4096;
 
-/** Returns the offset of the first unindented list item, checkbox or heading after `minOffset`. */
+/** Returns the offset of the first unindented block, list item or checkbox after `minOffset`. */
 const findChunkEnd = (markdown: string, minOffset: number): number => {
-  const boundary = /\n(?=[-*+] |\d{1,9}[.)] |\[[ xX]\] |#{1,6} )/g;
+  const boundary = /\n\n(?=\S)|\n(?=[-*+] |\d{1,9}[.)] |\[[ xX]\] |#{1,6} )/g;
   boundary.lastIndex = minOffset;
   return boundary.test(markdown) ? boundary.lastIndex : markdown.length;
 };

@@ -1,6 +1,6 @@
 import { attempt, isPlainObject } from 'es-toolkit';
 import { parseListLine } from '../../../contract/listLine';
-import { getKindFromName, getTitleFromName } from './fileNames';
+import { getKindFromName, getTitleFromName, type FileKind } from './fileNames';
 import { isBackup, parseBackup } from './parseBackup';
 import { isKeepNote, parseKeepNote } from './parseKeepNote';
 import { parseMarkdown } from './parseMarkdown';
@@ -13,6 +13,7 @@ import type { ParseResult, SkipReason } from './types';
 export const MAX_FILE_SIZE_MB = 50;
 const BYTES_PER_MB = 1024 * 1024;
 
+const NON_ASCII_SPACE = /(?! )\p{Zs}/gu;
 const JSON_START = /^\s*(?:\[\s*)?\{\s*"/;
 const OTHER_DOCUMENT_START = /^\s*(?:<!doctype|<html|<\?xml|<svg|\{\\rtf|%PDF-|BEGIN:V)/i;
 /** A leading heading or front matter, or a code fence on any line. */
@@ -46,6 +47,21 @@ const parseJson = async (text: string, reportProgress: ReportProgress): Promise<
 const hasCheckboxes = (text: string): boolean =>
   text.split('\n').some(line => parseListLine(line).hasCheckbox);
 
+const parseDocument = async (
+  content: string,
+  namedKind: FileKind,
+  reportProgress: ReportProgress,
+): Promise<ParseResult> => {
+  // Text copied from a web page can have no-break spaces inside its bullets and checkboxes.
+  const text = content.replace(NON_ASCII_SPACE, ' ');
+  if (OTHER_DOCUMENT_START.test(text) || (namedKind === 'unknown' && !hasCheckboxes(text))) {
+    return { kind: 'skipped', reason: 'unknownKind' };
+  }
+  const parseText =
+    namedKind === 'markdown' || MARKDOWN_SYNTAX.test(text) ? parseMarkdown : parsePlainText;
+  return { kind: 'drafts', drafts: await parseText(text, reportProgress) };
+};
+
 const parseByKind = async (
   fileName: string,
   text: string,
@@ -67,12 +83,7 @@ const parseByKind = async (
   if (namedKind === 'csv') {
     return { kind: 'skipped', reason: 'missingColumns' };
   }
-  if (OTHER_DOCUMENT_START.test(text) || (namedKind === 'unknown' && !hasCheckboxes(text))) {
-    return { kind: 'skipped', reason: 'unknownKind' };
-  }
-  const parseText =
-    namedKind === 'markdown' || MARKDOWN_SYNTAX.test(text) ? parseMarkdown : parsePlainText;
-  return { kind: 'drafts', drafts: await parseText(text, reportProgress) };
+  return parseDocument(text, namedKind, reportProgress);
 };
 
 /** Recognises the kind of a file from its content and name, and reads it. */

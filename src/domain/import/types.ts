@@ -22,7 +22,7 @@ export type SkipReason =
   | 'trashedNote'
   | 'textNote';
 
-export interface Skip {
+interface Skip {
   reason: SkipReason;
   /** The 1-based row at fault. Set for `invalidCsv`. */
   rowNumber?: number;

@@ -43,6 +43,7 @@ test.each([
   ['text lines, without list items', 'A\nB\n\nC', ['A', 'B', 'C']],
   ['checkboxes without bullets', 'Intro\n[ ] A\n[x] B', ['A', '[x] B']],
   ['a wrapped item', '- [ ] A\n  continued\n- [ ] B', ['A continued', 'B']],
+  ['no-break spaces', '-\u00A0[\u00A0]\u00A0A\n- [x] B', ['A', '[x] B']],
   ['a callout', '> [!todo]\n> - [x] A', ['[x] A']],
   ['tab indentation', '- [ ] A\n\t- [x] B\n\t\t- [ ] C', ['A', '[x] B', 'C']],
   ['over-indented children', '- [ ] A\n        - [x] B', ['A', '[x] B']],
