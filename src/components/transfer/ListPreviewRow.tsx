@@ -1,12 +1,12 @@
 /** An arriving list: its counts, its first items, and how it differs from the file. */
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FREE_LIMITS, MAX_LENGTH } from '../../../contract/limits';
 import { Spacing } from '../../constants/theme';
 import { getCategoryGlyph } from '../../domain/display/categoryGlyph';
 import { isBlockedByLimit, isLimitWarning } from '../../domain/import/planImport';
 import type { ListPreview } from '../../domain/import/types';
-import { useTheme } from '../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { Row } from '../common';
 import { DetailLine } from './DetailLine';
 import { joinDetails } from './joinDetails';
@@ -31,6 +31,7 @@ const getBadgeName = (preview: ListPreview) => {
 
 export const ListPreviewRow = ({ preview }: ListPreviewRowProps) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { title, category, items, warnings } = preview;
   const glyph = getCategoryGlyph(category, useTheme());
   const badgeName = getBadgeName(preview);
@@ -58,6 +59,7 @@ export const ListPreviewRow = ({ preview }: ListPreviewRowProps) => {
             numberOfLines={1}
           />
         ))}
+        {items.length > 0 && warnings.length > 0 && <View style={styles.divider} />}
         {warnings.map(warning => (
           <DetailLine
             key={warning.code}
@@ -75,11 +77,12 @@ export const ListPreviewRow = ({ preview }: ListPreviewRowProps) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   details: {
     gap: Spacing.xs,
     paddingLeft: DETAILS_INSET,
     paddingRight: Spacing.md,
     paddingBottom: Spacing.smd,
   },
-});
+  divider: { height: 1, marginVertical: Spacing.xs, backgroundColor: colors.border },
+}));

@@ -11,6 +11,12 @@ import { isLive } from '../records';
 import { createWarnings } from './drafts';
 import type { ListPreview, ListsPlan, PlanContext, StagedList } from './types';
 
+/** Coprime with the palette size, so all colours are used and consecutive ones differ clearly. */
+const PALETTE_STRIDE = 5;
+
+const getCategoryColor = (categoryIndex: number): string =>
+  (PALETTE[(categoryIndex * PALETTE_STRIDE) % PALETTE.length] ?? DEFAULT_COLOR).light;
+
 /** Returns a function that finds the category with a name, or creates one in the next colour. */
 const createCategoryResolver = ({ categories, now, createId }: PlanContext) => {
   const { visibleCategories } = getCategoryIndex(categories);
@@ -19,11 +25,7 @@ const createCategoryResolver = ({ categories, now, createId }: PlanContext) => {
   );
   const createCategory = (name: string) =>
     createCategoryRecord(
-      {
-        name,
-        icon: DEFAULT_CATEGORY_ICON,
-        color: (PALETTE[categoriesByName.size % PALETTE.length] ?? DEFAULT_COLOR).light,
-      },
+      { name, icon: DEFAULT_CATEGORY_ICON, color: getCategoryColor(categoriesByName.size) },
       { id: createId(), sortIndex: getTrailingSortIndex(categoriesByName.values()), now },
     );
   return (name: string): Category => {

@@ -14,14 +14,14 @@ export const transfer = {
     emptyHint: 'Create or restore a list, then come back to share it or keep a copy.',
     format: 'Format',
     formats: {
-      both: { title: 'Both', description: 'The backup file and the plain text.' },
+      both: { title: 'Both', description: 'The backup file and the plain text' },
       backup: {
         title: 'Backup file (JSON)',
-        description: 'An exact copy that you can import into Listwren.',
+        description: 'An exact copy to import later',
       },
       text: {
         title: 'Plain text',
-        description: 'Easy to read, send or print, with [x] for ticks.',
+        description: 'Easy to read, send or print',
       },
     },
     hint: 'You choose where the files go. Deleted lists and items are left out.',
@@ -44,7 +44,7 @@ export const transfer = {
     sourcesTitle: 'Works with',
     sources: {
       listwren: { title: 'Listwren', hint: 'A backup file or a text export' },
-      keep: { title: 'Google Keep', hint: 'Unzip your Google Takeout, then pick the .json files' },
+      keep: { title: 'Google Keep', hint: 'The .json files in your Google Takeout' },
       todoist: { title: 'Todoist', hint: 'Export each project as a CSV file' },
       markdown: { title: 'Markdown', hint: 'Task lists from Obsidian, Notion or GitHub' },
       text: { title: 'Plain text', hint: 'One item on each line' },
@@ -82,7 +82,7 @@ export const transfer = {
     commitFailed: "Couldn't import. Nothing has changed. Try again.",
     warnings: {
       overListLimit: 'Over the free limit of {{activeLists}} active lists',
-      overItemLimit_one: `The last item is over the free limit of {{itemsPerList}}`,
+      overItemLimit_one: 'The last item is over the free limit of {{itemsPerList}}',
       overItemLimit_other: `The last ${COUNT} items are over the free limit of {{itemsPerList}}`,
       archivedByLimit: 'Arrives archived: over the free limit of {{activeLists}} active lists',
       cannotGrow: "Arrives whole, but can't grow on the free plan",
