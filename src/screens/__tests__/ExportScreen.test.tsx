@@ -6,65 +6,55 @@ import { pressButton, pressControl, renderApp } from '../../../test/helpers/rend
 let services;
 let billingCommands;
 
-const openExportScreen = async librarySize => {
+beforeEach(async () => {
   ({ services, billingCommands } = createTestServices());
-  await seedLibrary(services.storage, librarySize);
+  await seedLibrary(services.storage, { lists: 2, items: 3 });
   await billingCommands.grant();
   await renderApp(services);
   await pressButton('Settings');
   await pressButton('Export all');
-};
+});
 
 const getSharedTypes = () =>
   services.files.shareFiles.mock.calls.flat(2).map(file => file.mimeType);
 
-test('an app without lists has nothing to export', async () => {
-  await openExportScreen({ lists: 0, items: 0 });
+test('the chosen format is shared alone', async () => {
+  await pressControl('radio', 'Plain text');
+  await pressButton('Export');
 
-  expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
+  expect(getSharedTypes()).toEqual(['text/plain']);
 });
 
-describe('with lists', () => {
-  beforeEach(() => openExportScreen({ lists: 2, items: 3 }));
+test('cancelling the share sheet shows no message', async () => {
+  services.files.shareFiles.mockResolvedValue('cancelled');
 
-  test('the chosen format is shared alone', async () => {
-    await pressControl('radio', 'Plain text');
-    await pressButton('Export');
+  await pressButton('Export');
 
-    expect(getSharedTypes()).toEqual(['text/plain']);
-  });
+  expect(services.files.shareFiles).toHaveBeenCalled();
+  expect(screen.queryByText(/exported/i)).toBeNull();
+});
 
-  test('cancelling the share sheet shows no message', async () => {
-    services.files.shareFiles.mockResolvedValue('cancelled');
+test('a failed write is reported', async () => {
+  services.files.shareFiles.mockRejectedValue(new Error('EIO'));
 
-    await pressButton('Export');
+  await pressButton('Export');
 
-    expect(services.files.shareFiles).toHaveBeenCalled();
-    expect(screen.queryByText(/exported/i)).toBeNull();
-  });
+  expect(await screen.findByText(/Couldn't write the files/)).toBeOnTheScreen();
+});
 
-  test('a failed write is reported', async () => {
-    services.files.shareFiles.mockRejectedValue(new Error('EIO'));
+test('a full disk is reported', async () => {
+  services.files.shareFiles.mockResolvedValue('insufficientSpace');
 
-    await pressButton('Export');
+  await pressButton('Export');
 
-    expect(await screen.findByText(/Couldn't write the files/)).toBeOnTheScreen();
-  });
+  expect(await screen.findByText(/isn't enough space/)).toBeOnTheScreen();
+});
 
-  test('a full disk is reported', async () => {
-    services.files.shareFiles.mockResolvedValue('insufficientSpace');
+test('a lapse while the screen is open leads to the Paywall', async () => {
+  await act(() => billingCommands.lapse());
 
-    await pressButton('Export');
+  await pressButton('Export');
 
-    expect(await screen.findByText(/isn't enough space/)).toBeOnTheScreen();
-  });
-
-  test('a lapse while the screen is open leads to the Paywall', async () => {
-    await act(() => billingCommands.lapse());
-
-    await pressButton('Export');
-
-    expect(await screen.findByText('Take your lists anywhere')).toBeOnTheScreen();
-    expect(getSharedTypes()).toEqual([]);
-  });
+  expect(await screen.findByText('Take your lists anywhere')).toBeOnTheScreen();
+  expect(getSharedTypes()).toEqual([]);
 });

@@ -101,3 +101,12 @@ test('a full disk during an import is reported', async () => {
 
   expect(await screen.findByText(/Couldn't save your latest changes/)).toBeOnTheScreen();
 });
+
+test('Undo in the toast removes the imported lists from Home', async () => {
+  await chooseFiles([createTextFile('Shop', 2), createTextFile('Trip', 2)]);
+  await pressButton('Import 2 lists');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('No lists yet')).toBeOnTheScreen();
+});
