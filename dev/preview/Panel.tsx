@@ -23,6 +23,9 @@ const getSections = ({
     Subscription: [
       ['Grant', billing.grant],
       ['Lapse', billing.lapse],
+      ['Cancel renewal', billing.cancelRenewal],
+      ['Grace period', billing.startGracePeriod],
+      ['Invalid receipt', billing.invalidateReceipt],
     ],
     'App Store answers': STORE_MODES.map(mode => [mode, () => billing.setMode(mode)]),
     'Cloud account': [

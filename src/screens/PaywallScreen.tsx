@@ -1,12 +1,10 @@
 /** Says why an action needs Pro, and sells or restores the subscription. */
 import { useTranslation } from 'react-i18next';
 import { FREE_LIMITS } from '../../contract/limits';
-import { Notice } from '../components/common';
-import { ActionScreen } from '../components/pro/ActionScreen';
+import { ActionScreen, Headline, Notice } from '../components/common';
 import { BenefitList } from '../components/pro/BenefitList';
 import { CheckoutActions } from '../components/pro/CheckoutActions';
 import { ClearCompletedOffer } from '../components/pro/ClearCompletedOffer';
-import { Headline } from '../components/pro/Headline';
 import { PlanPicker } from '../components/pro/PlanPicker';
 import { useQuotaTexts } from '../hooks/ai/useQuotaTexts';
 import { useCheckout } from '../hooks/pro/useCheckout';

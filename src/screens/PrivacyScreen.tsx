@@ -1,8 +1,7 @@
 /** States where the user's data is stored, what leaves the device, and what the server keeps. */
 import { useTranslation } from 'react-i18next';
 import { AI_LIMITS } from '../../contract/ai';
-import { Screen, ScrollBody } from '../components/common';
-import { Headline } from '../components/pro/Headline';
+import { Headline, Screen, ScrollBody } from '../components/common';
 import { PrivacySection } from '../components/pro/PrivacySection';
 import { useProviderName } from '../hooks/ai/useProviderName';
 

@@ -4,8 +4,7 @@ import { AI_LIMITS } from '../../../contract/ai';
 import { getRemainingCapacity } from '../../domain/limits';
 import { useIsPro, useLibrary } from '../../hooks/useStores';
 import type { Checklist } from '../../types/records';
-import { Notice } from '../common';
-import { Headline } from '../pro/Headline';
+import { Headline, Notice } from '../common';
 
 /** Below this capacity a typical result is cut, which the user learns before spending on it. */
 const LOW_CAPACITY_THRESHOLD = 10;

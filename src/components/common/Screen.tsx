@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Spacing } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Column } from './Column';
+import { Footer } from './Footer';
 import { Header, type HeaderProps } from './Header';
 import { WriteErrorNotice } from './WriteErrorNotice';
 
@@ -30,11 +30,7 @@ export const Screen = ({ children, footer, ...headerProps }: ScreenProps) => {
           <WriteErrorNotice />
           {children}
         </Column>
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: Spacing.smd + insets.bottom }]}>
-            <Column style={styles.footerContent}>{footer}</Column>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -43,12 +39,4 @@ export const Screen = ({ children, footer, ...headerProps }: ScreenProps) => {
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  footer: {
-    paddingHorizontal: Spacing.md,
-    paddingTop: Spacing.smd,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  footerContent: { gap: Spacing.sm },
 }));

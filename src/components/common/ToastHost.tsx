@@ -6,6 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { Font, Radius, Shadow, Size, Spacing } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -14,13 +15,24 @@ import { Touchable } from './Touchable';
 
 const NOTICE_DURATION_MS = 3500;
 const UNDO_DURATION_MS = 5000;
-/** Clears the floating button and a one-line footer. */
-const BOTTOM_OFFSET = Spacing.lg + Size.floatingButton + Spacing.sm;
+/** Clears the floating button. */
+const MIN_BOTTOM_OFFSET = Spacing.lg + Size.floatingButton + Spacing.sm;
 
 interface ToastCardProps {
   message: string;
   onUndo?: () => void;
 }
+
+const useFooterStore = create<{ footer: { height: number } | null }>(() => ({ footer: null }));
+
+/** Keeps toasts above a footer of `height`. Returns a function that releases the space. */
+export const reserveFooterSpace = (height: number): (() => void) => {
+  const footer = { height };
+  useFooterStore.setState({ footer });
+  // The next screen may have reserved its own space already.
+  return () =>
+    useFooterStore.setState(state => (state.footer === footer ? { footer: null } : state));
+};
 
 /** False until the host mounts, and while a toast is visible. */
 let isHostIdle = false;
@@ -89,6 +101,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const footerHeight = useFooterStore(({ footer }) => footer?.height ?? 0);
   const isMotionReduced = useReducedMotion();
   const styles = useStyles();
   // Shows a message that a screen deferred before this host mounted.
@@ -104,7 +117,7 @@ export const ToastHost = () => {
         type="notice"
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={BOTTOM_OFFSET + insets.bottom}
+        bottomOffset={Math.max(MIN_BOTTOM_OFFSET + insets.bottom, footerHeight + Spacing.sm)}
         avoidKeyboard={false}
         onHide={handleToastHide}
         animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 180 }}

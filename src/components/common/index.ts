@@ -1,3 +1,4 @@
+export { ActionScreen } from './ActionScreen';
 export { AppText } from './AppText';
 export { AppTextInput } from './AppTextInput';
 export { Badge } from './Badge';
@@ -8,6 +9,7 @@ export { ColorPicker } from './ColorPicker';
 export { Column } from './Column';
 export { EmptyState } from './EmptyState';
 export { FormField } from './FormField';
+export { Headline } from './Headline';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

@@ -1,6 +1,6 @@
 /** A list's card: category tile, title, progress and a menu button. */
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Radius, Shadow, Spacing } from '../../constants/theme';
@@ -21,15 +21,20 @@ interface ListCardProps {
   onOpenMenu(list: Checklist): void;
 }
 
-export const ListCard = memo(
-  ({ list, category, matchedText, badge, onOpenMenu }: ListCardProps) => {
+const CardContent = memo(
+  ({
+    list,
+    category,
+    matchedText,
+    badge,
+    onOpenMenu,
+    doneCount,
+    totalCount,
+  }: ListCardProps & Progress) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
     const glyph = getCategoryGlyph(category, useTheme());
-    const { doneCount, totalCount } = useLibrary(
-      state => state.progressByListId.get(list.id) ?? NO_PROGRESS,
-    );
     const categoryName = category?.name ?? t('categories.uncategorized');
     const progressLabel = t('lists.progress', { doneCount, totalCount });
 
@@ -83,6 +88,17 @@ export const ListCard = memo(
     );
   },
 );
+
+/** Defers progress changes, so that a card under the open list does not delay the frame of a tick. */
+export const ListCard = memo((props: ListCardProps) => {
+  const listId = props.list.id;
+  const progress = useLibrary(state => state.progressByListId.get(listId) ?? NO_PROGRESS);
+  const deferred = useDeferredValue(useMemo(() => ({ listId, progress }), [listId, progress]));
+  // A recycled card must not show the progress of its previous list.
+  return (
+    <CardContent {...props} {...(deferred.listId === listId ? deferred.progress : progress)} />
+  );
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Generation, GenerationError, GenerationInput } from '../../domain/ai/generation';
-import { useExclusiveTask } from '../pro/useExclusiveTask';
+import { useExclusiveTask } from '../useExclusiveTask';
 import { useStores } from '../useStores';
 
 export interface GenerationState {

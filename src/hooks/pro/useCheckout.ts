@@ -7,7 +7,7 @@ import type {
   RestoreResult,
 } from '../../stores/subscription/createSubscriptionStore';
 import { useIsPro, useStores } from '../useStores';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../useExclusiveTask';
 
 export interface Checkout {
   /** How the last purchase or restore ended, if it did not unlock Pro. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/common';
 import { useStores } from '../useStores';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../useExclusiveTask';
 
 /** Restores purchases outside the Paywall, and reports the result in a toast. */
 export const useRestorePurchases = (onRestored?: () => void) => {

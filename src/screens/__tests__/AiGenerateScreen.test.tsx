@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { pressButton, pressControl, renderApp, typeInField } from '../../../test/helpers/renderApp';
-import { deferNextCall } from '../../stores/__tests__/startStores';
+import { deferNextCall } from '../../../test/helpers/startStores';
 
 const ITEMS = ['Towels', 'Hats', 'Sunscreen'];
 const RESETS_AT = '2027-02-01T00:00:00.000Z';

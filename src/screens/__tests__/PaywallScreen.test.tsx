@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { PRODUCT_IDS } from '../../../contract/products';
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { pressButton, pressControl, renderApp } from '../../../test/helpers/renderApp';
-import { deferNextCall } from '../../stores/__tests__/startStores';
+import { deferNextCall } from '../../../test/helpers/startStores';
 
 const openSettings = async overrides => {
   const { services, billingCommands } = createTestServices(overrides);

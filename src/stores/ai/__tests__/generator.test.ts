@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { aiRequestSchema } from '../../../../contract/ai';
-import { deferNextCall, startStores } from '../../__tests__/startStores';
+import { deferNextCall, startStores } from '../../../../test/helpers/startStores';
 
 const INPUT = { title: 'Beach weekend', description: '' };
 const ITEMS = ['Towels', 'Hats', 'Sunscreen'];

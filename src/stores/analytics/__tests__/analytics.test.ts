@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { flushPromises } from '../../../../test/helpers/data/TestDevice';
-import { startStores } from '../../__tests__/startStores';
+import { startStores } from '../../../../test/helpers/startStores';
 import { BATCH_DELAY_MS } from '../eventQueue';
 
 const EVENT = { type: 'screen_opened', screen: 'Home' };

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { PRODUCT_IDS } from '../../../../contract/products';
 import { INITIAL_BILLING_STATE } from '../../../../dev/standIns/billing';
 import { flushPromises } from '../../../../test/helpers/data/TestDevice';
-import { deferNextCall, startStores } from '../../__tests__/startStores';
+import { deferNextCall, startStores } from '../../../../test/helpers/startStores';
 
 const FREE_ANSWER = INITIAL_BILLING_STATE.entitlement;
 const PRO_ANSWER = { ...FREE_ANSWER, isPro: true };

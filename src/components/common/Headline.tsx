@@ -1,7 +1,7 @@
 /** The heading that opens a screen's content, with its supporting sentence. */
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
-import { AppText } from '../common';
+import { AppText } from './AppText';
 
 interface HeadlineProps {
   title: string;

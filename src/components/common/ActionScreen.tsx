@@ -5,7 +5,8 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
-import { Screen, ScrollBody } from '../common';
+import { Screen } from './Screen';
+import { ScrollBody } from './ScrollBody';
 
 const MAX_PINNED_HEIGHT_RATIO = 0.3;
 

@@ -1,7 +1,7 @@
-import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
-import { createTestServices } from '../../../test/helpers/createTestServices';
-import { flushPromises } from '../../../test/helpers/data/TestDevice';
-import { createStores } from '../createStores';
+import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { createTestServices } from './createTestServices';
+import { flushPromises } from './data/TestDevice';
+import { createStores } from '../../src/stores/createStores';
 
 /** Starts every store on test services, as the app does when it opens. */
 export const startStores = async (overrides = {}) => {
