@@ -4,7 +4,7 @@ import { compareStrings } from '../order';
 import { isMarker } from '../records';
 
 /** Positive if `left` is newer. At the same `updatedAt`, a deletion is newer than an edit. */
-const compareTimes = (left: Stamped, right: Stamped): number =>
+export const compareTimes = (left: Stamped, right: Stamped): number =>
   compareStrings(left.updatedAt, right.updatedAt) ||
   compareStrings(left.deletedAt ?? '', right.deletedAt ?? '');
 

@@ -1,7 +1,9 @@
 import { getListId, getRecordKey, isLive, isMarker } from '../../domain/records';
-import { selectWinner } from '../../domain/sync/merge';
-import type { TaggedRecord } from '../../types/records';
+import { compareTimes, selectWinner } from '../../domain/sync/merge';
+import type { Stamped, TaggedRecord } from '../../types/records';
 import type { Change } from '../library/database';
+import type { Entry } from '../library/entries';
+import { getUnpurgedRecord } from '../library/recordMaps';
 import { collectRecords } from './collectRecords';
 import { resolveMarkers } from './resolveMarkers';
 import { isCurrentVersion, isUnsent, type RunContext } from './runContext';
@@ -28,6 +30,17 @@ const planItemRefetch = (context: RunContext, pull: PullState, listId: string): 
   return unsentMarkers.map(({ record }) => ({ kind: 'item', record, isRemoval: true }));
 };
 
+/**
+ * True if `remote` is an item whose purge with its list has yet to reach iCloud. Taking it back
+ * would leave it without a list.
+ */
+const isAwaitingPurge = (context: RunContext, local: Entry<Stamped>, remote: TaggedRecord) =>
+  remote.kind === 'item' &&
+  isMarker(local.record) &&
+  isUnsent(context, local) &&
+  compareTimes(local.record, remote.record) === 0 &&
+  !getUnpurgedRecord(context.database.lists.getEntry(remote.record.checklistId));
+
 const planMerge = (context: RunContext, pull: PullState, remote: TaggedRecord): Change[] => {
   const accepted: Change = { ...remote, sentEpoch: context.syncState.getState().epoch };
   const local = context.database.findEntry(remote);
@@ -50,7 +63,7 @@ const planMerge = (context: RunContext, pull: PullState, remote: TaggedRecord): 
   if (remote.kind === 'checklist' && isMarker(local.record) && !isMarker(remote.record)) {
     return [...planItemRefetch(context, pull, remote.record.id), accepted];
   }
-  return [accepted];
+  return isAwaitingPurge(context, local, remote) ? [] : [accepted];
 };
 
 const mergeRecords = (context: RunContext, pull: PullState, records: TaggedRecord[]) =>

@@ -121,6 +121,16 @@ test('an item received for a purged list is not uploaded to an emptied cloud', a
   expect(dumpCloud()).not.toContain('Torch');
 });
 
+test('a purged list stays gone when stale B uploads it to an emptied cloud', async () => {
+  const { cloud, deviceB, syncBoth, readBoth } = await purgeListOnA();
+  cloud.getAccount().removeZone('notFound');
+  await deviceB.syncNow();
+  await syncBoth();
+  expect(readBoth(device => device.getRecords())).toMatchObject(
+    onBoth({ checklists: [], items: [] }),
+  );
+});
+
 test('the 30 days count from when the device received the deletion', async () => {
   const { deviceB, listId, advanceDays, readBoth } = await deleteListOnA();
   advanceDays(20);
