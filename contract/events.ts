@@ -67,8 +67,6 @@ export const eventBatchSchema = z.strictObject({
   events: z.array(analyticsEventSchema).min(1).max(EVENT_LIMITS.maxBatchSize),
 });
 
-export type ScreenName = (typeof SCREEN_NAMES)[number];
-export type ErrorType = (typeof ERROR_TYPES)[number];
 export type StackFrame = z.infer<typeof stackFrameSchema>;
 export type AnalyticsEvent = z.infer<typeof analyticsEventSchema>;
 export type CrashEvent = Extract<AnalyticsEvent, { type: 'crash' }>;
