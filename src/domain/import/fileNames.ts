@@ -8,7 +8,7 @@ const KIND_PATTERNS = [
   { kind: 'compressed', pattern: /\.(?:zip|tgz|gz)$/i },
 ] as const;
 
-type FileKind = (typeof KIND_PATTERNS)[number]['kind'] | 'unknown';
+export type FileKind = (typeof KIND_PATTERNS)[number]['kind'] | 'unknown';
 
 const EXTENSION = /\.[a-z][a-z\d]{0,7}$/i;
 /** The page id that Notion, and the project id that Todoist, append to an exported file's name. */
