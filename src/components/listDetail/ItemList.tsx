@@ -21,7 +21,6 @@ export const ItemList = ({ list }: ItemListProps) => {
   const drag = useDragToReorder(isEditable, commands.moveItemToIndex);
   const swipe = useSwipeToDelete(isEditable, commands.deleteItem);
   const gestures = useCompetingGestures(drag.handleGesture, drag.longPressGesture, swipe.gesture);
-  const draggedItemId = useViewState(state => state.drag?.itemId);
   // Any other edit is saved on leaving.
   useLeaveGuard(useViewState(({ edit }) => edit !== null && isTooLong(edit.text)));
 
@@ -29,14 +28,7 @@ export const ItemList = ({ list }: ItemListProps) => {
     <GestureDetector gesture={gestures}>
       <View style={styles.list}>
         <ItemRows list={list} commands={commands} swipeOffsetX={swipe.offsetX} />
-        {draggedItemId && (
-          <DraggedRow
-            itemId={draggedItemId}
-            list={list}
-            startTop={drag.startTop}
-            offsetY={drag.offsetY}
-          />
-        )}
+        <DraggedRow list={list} startTop={drag.startTop} offsetY={drag.offsetY} />
       </View>
     </GestureDetector>
   );

@@ -5,17 +5,17 @@ import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react
 import { Spacing } from '../../constants/theme';
 import { DELETE_DISTANCE } from '../../hooks/listDetail/useSwipeToDelete';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import type { Checklist, Item } from '../../types/records';
+import type { Checklist } from '../../types/records';
 import { AppText, Icon } from '../common';
 import { RowCopy } from './RowCopy';
 
 interface SwipedRowProps {
-  item: Item;
+  itemId: string;
   list: Checklist;
   offsetX: SharedValue<number>;
 }
 
-export const SwipedRow = ({ item, list, offsetX }: SwipedRowProps) => {
+export const SwipedRow = ({ itemId, list, offsetX }: SwipedRowProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -33,7 +33,7 @@ export const SwipedRow = ({ item, list, offsetX }: SwipedRowProps) => {
         </AppText>
       </Animated.View>
       <Animated.View style={copyStyle}>
-        <RowCopy item={item} list={list} />
+        <RowCopy itemId={itemId} list={list} />
       </Animated.View>
     </View>
   );

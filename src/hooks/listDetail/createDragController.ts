@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import {
   findDropIndex,
   getAutoScrollVelocity,
@@ -31,7 +32,8 @@ export const createDragController = ({ layout, rowOrder, viewState }: ListView, 
   let pointerY = startY;
   let scrollElapsedMs = 0;
   let lastFrameTime: number | null = null;
-  let frameId = 0;
+  let frameId: number | null = null;
+  let unsubscribeFromOrder: () => void = noop;
 
   const updateDropIndex = () => {
     const { rowIds, movableCount } = rowOrder.getState();
@@ -56,17 +58,28 @@ export const createDragController = ({ layout, rowOrder, viewState }: ListView, 
       viewportHeight: layout.getViewport().height,
       elapsedMs: scrollElapsedMs,
     });
-    lastFrameTime = frameTime;
-    scrollElapsedMs = velocity === 0 ? 0 : scrollElapsedMs + frameMs;
-    if (velocity !== 0) {
+    frameId = null;
+    if (velocity === 0) {
+      lastFrameTime = null;
+      scrollElapsedMs = 0;
+    } else {
+      lastFrameTime = frameTime;
+      scrollElapsedMs += frameMs;
       viewportY = layout.scrollViewportTo(viewportY + velocity * frameMs);
+      requestFrame();
     }
     updateDropIndex();
-    frameId = requestAnimationFrame(handleFrame);
+  };
+
+  const requestFrame = () => {
+    frameId ??= requestAnimationFrame(handleFrame);
   };
 
   const stopTracking = () => {
-    cancelAnimationFrame(frameId);
+    if (frameId !== null) {
+      cancelAnimationFrame(frameId);
+    }
+    unsubscribeFromOrder();
     rowOrder.setInteraction('drag', false);
     viewState.setState({ rowTransition: null });
   };
@@ -78,10 +91,11 @@ export const createDragController = ({ layout, rowOrder, viewState }: ListView, 
     startTracking: () => {
       rowOrder.setInteraction('drag', true);
       viewState.setState({ drag, revealRequest: null, rowTransition: 'dragShift' });
-      frameId = requestAnimationFrame(handleFrame);
+      unsubscribeFromOrder = rowOrder.subscribe(requestFrame);
     },
     movePointer: (y: number) => {
       pointerY = y;
+      requestFrame();
     },
     /** Returns the final drag, and the top in the viewport at which the row lands. */
     dropRow: (y: number) => {

@@ -76,8 +76,5 @@ export const useListView = (): ListView => useRequiredContext(ListViewContext, '
 export const useViewState = <Slice>(selectSlice: (state: ViewState) => Slice): Slice =>
   useStore(useListView().viewState, selectSlice);
 
-export const useIsSunk = (itemId: string): boolean =>
-  useStore(useListView().rowOrder, order => order.rowIds.includes(itemId, order.movableCount));
-
 export const findItem = (state: LibraryState, listId: string, itemId: string): Item | undefined =>
   state.itemsByListId.get(listId)?.get(itemId);

@@ -11,11 +11,12 @@ const runAccessibilityAction = (name, actionName) =>
 
 test('a tick re-renders only its own row', async () => {
   const renderLabel = jest.spyOn(itemLabelModule, 'ItemLabel');
-  await renderList();
+  const { stores, listId } = await renderList();
+  const [, secondItemId] = stores.library.getState().itemsByListId.get(listId).keys();
   renderLabel.mockClear();
   await tickItem('Item 2');
 
-  expect(renderLabel.mock.calls.map(([props]) => props.item.text)).toEqual(['Item 2']);
+  expect(renderLabel.mock.calls.map(([props]) => props.itemId)).toEqual([secondItemId]);
 });
 
 test('a tick gives haptic feedback', async () => {
