@@ -10,7 +10,7 @@ const BULLET = /^(?:[-*+–—](?:\s+|$)|[•‣⁃·●○▪■]\uFE0F?\s*)/;
 /** A full stop ends a list number only before whitespace, so "1.5 l milk" keeps its quantity. */
 const LIST_NUMBER = /^(?:(?:\d{1,3}[.)]|\(\d{1,2}\))(?:\s+|$)|\d{1,3}[、．）](?!\d)\s*)/;
 /** The lookahead excludes Markdown links such as `[x](url)`. Apple Notes copies a box as ◦ or ✓. */
-const UNCHECKED_BOX = /^(?:\[ ?\](?!\()|[☐□◻⬜◦]\uFE0F?)\s*/;
+const UNCHECKED_BOX = /^(?:\[\s?\](?!\()|[☐□◻⬜◦]\uFE0F?)\s*/;
 const CHECKED_BOX = /^(?:\[[xX✓✔]\](?!\()|[☑☒✓✔✅][\uFE0E\uFE0F]?)\s*/;
 
 /**

@@ -16,12 +16,17 @@ test.each([
   expect(parseListLine(line)).toEqual({ text: 'Milk', done: false, hasCheckbox: false });
 });
 
-test.each(['- [ ] Milk', '[ ] Milk', '[] Milk', '1. [ ] Milk', '☐ Milk', '\t◦\tMilk'])(
-  'reads %j as an unchecked box',
-  line => {
-    expect(parseListLine(line)).toEqual({ text: 'Milk', done: false, hasCheckbox: true });
-  },
-);
+test.each([
+  '- [ ] Milk',
+  '[ ] Milk',
+  '[] Milk',
+  '[\u00A0] Milk',
+  '1. [ ] Milk',
+  '☐ Milk',
+  '\t◦\tMilk',
+])('reads %j as an unchecked box', line => {
+  expect(parseListLine(line)).toEqual({ text: 'Milk', done: false, hasCheckbox: true });
+});
 
 test.each(['- [x] Milk', '[X] Milk', '☑ Milk', '☑\uFE0F Milk', '✓ Milk', '✅Milk'])(
   'reads %j as a checked box',
