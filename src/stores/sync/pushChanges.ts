@@ -1,5 +1,5 @@
-import { chunk, difference, partition } from 'es-toolkit';
-import { getListId, isMarker } from '../../domain/records';
+import { chunk, differenceBy, partition } from 'es-toolkit';
+import { getListId, getRecordKey, isMarker } from '../../domain/records';
 import { SyncError } from '../../domain/sync/SyncError';
 import type { PushResult } from '../../services/syncStore';
 import type { TaggedRecord } from '../../types/records';
@@ -47,8 +47,11 @@ const pushInOrder: typeof pushInBatches = async (context, records, onSaved) => {
   if (listMarkers.length === 0) {
     return results;
   }
-  const savedRecords = results.flatMap(result => result.savedRecords);
-  const blockedListIds = new Set(difference(others, savedRecords).map(getListId));
+  const settledRecords = results.flatMap(({ savedRecords, newerRecords }) => [
+    ...savedRecords,
+    ...newerRecords.filter(({ record }) => isMarker(record)),
+  ]);
+  const blockedListIds = new Set(differenceBy(others, settledRecords, getRecordKey).map(getListId));
   const readyMarkers = listMarkers.filter(marker => !blockedListIds.has(marker.record.id));
   return [...results, ...(await pushInBatches(context, readyMarkers, onSaved))];
 };

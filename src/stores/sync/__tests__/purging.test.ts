@@ -24,6 +24,13 @@ const purgeListOnA = async () => {
   return pair;
 };
 
+const syncUntilFirstSave = async device => {
+  device.cloudDevice.faults.afterRequest = method =>
+    method === 'saveRecords' ? { code: 'networkFailure' } : undefined;
+  await device.syncNow();
+  device.cloudDevice.faults = {};
+};
+
 test('a purge removes the text from the device and from iCloud', async () => {
   const { deviceA, dumpCloud } = await purgeListOnA();
   await deviceA.stores.persistence.flushWrites();
@@ -83,13 +90,21 @@ test('markers of an interrupted pull are applied by the next run', async () => {
 test('an interrupted purge is completed by the next run', async () => {
   const { deviceA, advanceDays, dumpCloud } = await deleteListOnA();
   advanceDays(30);
-  deviceA.cloudDevice.faults.afterRequest = method =>
-    method === 'saveRecords' ? { code: 'networkFailure' } : undefined;
-  await deviceA.syncNow();
-  deviceA.cloudDevice.faults = {};
+  await syncUntilFirstSave(deviceA);
   await deviceA.syncNow();
   expect(deviceA.getDeletedTitles()).toEqual([]);
   expect(dumpCloud()).not.toMatch(/Trip|Tent|Map/);
+});
+
+test('B completes the purge that A began, although it missed an item edit', async () => {
+  const { deviceA, deviceB, listId, advanceDays } = await deleteListOnA();
+  await deviceB.syncNow();
+  deviceA.toggleItem(listId, 'Tent');
+  await deviceA.syncNow();
+  advanceDays(30);
+  await syncUntilFirstSave(deviceA);
+  await deviceB.syncNow();
+  expect(deviceB.getRecords()).toMatchObject({ checklists: [], items: [] });
 });
 
 test('B restores the list while A is purging it: A puts its items back in iCloud', async () => {
