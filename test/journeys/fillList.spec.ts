@@ -4,10 +4,17 @@ import {
   getCard,
   getCheckbox,
   getField,
+  grantPro,
   pressButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { expectItems, openSeededList, pasteItems, startEditing } from './support/items';
+import {
+  createMixedTexts,
+  expectItems,
+  openSeededList,
+  pasteItems,
+  startEditing,
+} from './support/items';
 
 test('each pasted line becomes an item, and one Undo removes them all', async ({ page }) => {
   await createList(page, 'Groceries');
@@ -17,6 +24,15 @@ test('each pasted line becomes an item, and one Undo removes them all', async ({
 
   await pressButton(page, 'Undo');
   await expectItems(page, []);
+});
+
+test('the last of 500 pasted lines of mixed heights comes into view', async ({ page }) => {
+  const texts = createMixedTexts(500);
+  await grantPro(page);
+  await createList(page, 'Steps');
+  await pasteItems(page, texts.join('\n'));
+
+  await expect(getCheckbox(page, texts.at(-1))).toBeInViewport({ ratio: 0.95 });
 });
 
 test('pasted lines over the free limit stay in the field', async ({ page }) => {

@@ -12,6 +12,7 @@ import {
 import { expect, test } from './support/fixtures';
 import {
   createAlphabetList,
+  createMixedTexts,
   expectItems,
   getItemTextAt,
   getScrollOffset,
@@ -141,9 +142,7 @@ test('after auto-scroll in 2,000 rows, the row lands under the pointer', async (
 test('after auto-scroll up through mixed heights, the row lands under the pointer', async ({
   page,
 }) => {
-  const texts = Array.from({ length: 30 }, (_, index) =>
-    `Step ${index} ${'with a remark that fills another line '.repeat(index % 3)}`.trim(),
-  );
+  const texts = createMixedTexts(30);
   await createList(page, 'Steps');
   await pasteItems(page, texts.join('\n'));
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });

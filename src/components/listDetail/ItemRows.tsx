@@ -18,6 +18,7 @@ import { RowScrollView } from './RowScrollView';
 
 /** How far beyond the viewport rows are rendered, in points. */
 const DRAW_DISTANCE = 250;
+const MAX_SPARE_CELL_COUNT = 10;
 /** Measures a screenful of rows in each layout pass when the list opens, instead of two. */
 const INITIAL_DRAW = { initialDrawBatchSize: 16 };
 
@@ -28,7 +29,7 @@ export const ItemRows = memo(({ list, commands, swipeOffsetX }: ItemRowsProps) =
   const { listRef, rowOrder, viewState } = useListView();
   const rowIds = useStore(rowOrder, order => order.rowIds);
   const isDragging = useViewState(state => state.drag !== null);
-  const revealRequestedRow = useRowReveal();
+  const keepRowInView = useRowReveal();
   const endRowTransitions = useRowTransitions();
   const refreshMovableRange = useMovableRange();
   const intro = useMemo(() => <ListIntro list={list} />, [list]);
@@ -40,14 +41,14 @@ export const ItemRows = memo(({ list, commands, swipeOffsetX }: ItemRowsProps) =
     [commands, list, swipeOffsetX],
   );
 
-  const handleLayoutCommit = () => {
-    revealRequestedRow();
+  const handleGeometryChange = () => {
+    keepRowInView();
     refreshMovableRange();
   };
 
   const handleScroll = () => {
     endRowTransitions();
-    refreshMovableRange();
+    handleGeometryChange();
   };
 
   const handleScrollBeginDrag = () => {
@@ -75,11 +76,12 @@ export const ItemRows = memo(({ list, commands, swipeOffsetX }: ItemRowsProps) =
         ) : null
       }
       drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_SPARE_CELL_COUNT}
       overrideProps={INITIAL_DRAW}
       scrollEnabled={!isDragging}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      onCommitLayoutEffect={handleLayoutCommit}
+      onCommitLayoutEffect={handleGeometryChange}
       onScroll={handleScroll}
       onScrollBeginDrag={handleScrollBeginDrag}
       onScrollEndDrag={() => rowOrder.setInteraction('scroll', false)}

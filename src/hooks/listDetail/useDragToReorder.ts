@@ -112,6 +112,8 @@ export const useDragToReorder = (
     testID: 'drag-by-handle',
     hitSlop: { right: 0, width: DRAG_HANDLE_WIDTH },
     activeOffsetY: [-HANDLE_ACTIVATION_DISTANCE, HANDLE_ACTIVATION_DISTANCE],
+    // A swipe often starts on the handle.
+    failOffsetX: -2 * HANDLE_ACTIVATION_DISTANCE,
     onBegin,
     onActivate,
     onUpdate,

@@ -9,6 +9,12 @@ import {
   seedLists,
 } from './actions';
 
+/** Returns texts that wrap to different numbers of lines. */
+export const createMixedTexts = textCount =>
+  Array.from({ length: textCount }, (_, index) =>
+    `Step ${index} ${'with a remark that fills another line '.repeat(index % 3)}`.trim(),
+  );
+
 export const expectItems = (page, texts) =>
   expect.poll(() => getNamesInVisualOrder(page.getByRole('checkbox'))).toEqual(texts);
 
