@@ -16,20 +16,22 @@ export interface TextIndex {
 export const foldText = (text: string): string =>
   deburr(collapseWhitespace(text)).toLowerCase().replaceAll('ς', 'σ');
 
-/** Indexes `items`, reusing the folded text of `previousIndex` if no text changed or moved. */
-export const buildTextIndex = (items: readonly Item[], previousIndex?: TextIndex): TextIndex => {
-  if (
-    previousIndex?.items.length === items.length &&
-    items.every((item, index) => item.text === previousIndex.items[index]?.text)
-  ) {
-    return { ...previousIndex, items };
-  }
-  const lines = items.map(item => `\n${foldText(item.text)}`);
-  let offset = 0;
+const EMPTY_INDEX: TextIndex = { items: [], foldedText: '', endOffsets: [] };
+
+/** Indexes `items`, reusing the folded text of `previousIndex` up to the first changed item. */
+export const buildTextIndex = (items: readonly Item[], previousIndex = EMPTY_INDEX): TextIndex => {
+  const changedIndex = items.findIndex(
+    (item, index) => item.text !== previousIndex.items[index]?.text,
+  );
+  const reusedCount = changedIndex === -1 ? items.length : changedIndex;
+  const reusedOffsets = previousIndex.endOffsets.slice(0, reusedCount);
+  const reusedText = previousIndex.foldedText.slice(0, reusedOffsets.at(-1) ?? 0);
+  const newLines = items.slice(reusedCount).map(item => `\n${foldText(item.text)}`);
+  let offset = reusedText.length;
   return {
     items,
-    foldedText: lines.join(''),
-    endOffsets: lines.map(line => (offset += line.length)),
+    foldedText: reusedText + newLines.join(''),
+    endOffsets: reusedOffsets.concat(newLines.map(line => (offset += line.length))),
   };
 };
 
