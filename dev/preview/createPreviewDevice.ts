@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { Services } from '../../src/services';
 import { appLifecycle } from '../../src/services/appLifecycle';
 import { uuidGenerator } from '../../src/services/idGenerator';
@@ -35,11 +36,12 @@ export const createPreviewDevice = (address: CloudAddress) => {
     connectivity: browserConnectivity,
     crashSource: browserCrashSource,
     files: browserFiles,
-    haptics: { triggerFeedback: () => {} },
+    haptics: { triggerFeedback: noop },
     idGenerator: uuidGenerator,
     lifecycle: appLifecycle,
+    screenReader: { announceMessage: noop, subscribe: () => noop },
     storage,
-    systemAppearance: { setAppearance: () => {} },
+    systemAppearance: { setAppearance: noop },
   };
 
   const commands = {

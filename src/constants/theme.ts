@@ -8,6 +8,8 @@ export const Size = {
   button: 52,
   header: 56,
   floatingButton: 60,
+  /** Offset of a row's text: its padding, icon tile and gap. */
+  rowTextInset: 68,
   /** Maximum content width on a tablet. */
   column: 680,
 } as const;

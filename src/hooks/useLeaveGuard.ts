@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import type { RouteParams, ScreenProps } from '../navigation/routes';
 import { useSheet, type ConfirmationRequest } from './useSheet';
 
 /**
@@ -12,9 +14,14 @@ export const useLeaveGuard = (
   prompt?: Pick<ConfirmationRequest, 'title' | 'message'>,
 ): (() => void) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<keyof RouteParams>['navigation']>();
   const { openConfirmation } = useSheet();
   const isDisabledRef = useRef(false);
+
+  // After a prevented back swipe, the stack would reopen the keyboard over the confirmation.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: Platform.OS === 'ios' && !hasUnsavedInput });
+  }, [hasUnsavedInput, navigation]);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     const leaveScreen = () => navigation.dispatch(data.action);

@@ -40,7 +40,7 @@ export const RootNavigator = () => {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
-          ...(isMotionReduced && { animation: 'none' }),
+          ...(isMotionReduced && { animation: 'fade', gestureDirection: 'horizontal' }),
         }}
         screenListeners={({ route }) => ({
           focus: () => analytics.trackEvent({ type: 'screen_opened', screen: route.name }),

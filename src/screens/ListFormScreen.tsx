@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_LENGTH } from '../../contract/limits';
 import { CategoryPicker } from '../components/categories/CategoryPicker';
-import { Button, Screen, ScrollBody, SwitchRow, TextField } from '../components/common';
+import { ActionScreen, Button, SwitchRow, TextField } from '../components/common';
 import { StylePicker } from '../components/lists/StylePicker';
 import { TitleField } from '../components/lists/TitleField';
 import { Spacing } from '../constants/theme';
@@ -15,47 +15,45 @@ export const ListFormScreen = (props: ScreenProps<'ListForm'>) => {
   const { fields, isNew, isSubmitted, updateFields, saveList } = useListForm(props);
 
   return (
-    <Screen
+    <ActionScreen
       title={t(isNew ? 'lists.form.newTitle' : 'lists.form.editTitle')}
       leading="close"
       footer={<Button label={t('common.save')} onPress={saveList} />}
     >
-      <ScrollBody>
-        <TitleField
-          value={fields.title}
-          placeholder={t('lists.form.titlePlaceholder')}
-          autoFocus={isNew}
-          isSubmitted={isSubmitted}
-          onChangeText={title => updateFields({ title })}
-          onSubmitEditing={saveList}
+      <TitleField
+        value={fields.title}
+        placeholder={t('lists.form.titlePlaceholder')}
+        autoFocus={isNew}
+        isSubmitted={isSubmitted}
+        onChangeText={title => updateFields({ title })}
+        onSubmitEditing={saveList}
+      />
+      <CategoryPicker
+        value={fields.categoryId}
+        onChange={categoryId => updateFields({ categoryId })}
+      />
+      <StylePicker
+        label={t('lists.form.style')}
+        value={fields.style}
+        onChange={style => updateFields({ style })}
+      />
+      <View style={styles.fullWidth}>
+        <SwitchRow
+          icon="arrow-down"
+          title={t('lists.form.sinkCompleted')}
+          value={fields.sinkCompleted}
+          onValueChange={sinkCompleted => updateFields({ sinkCompleted })}
         />
-        <CategoryPicker
-          value={fields.categoryId}
-          onChange={categoryId => updateFields({ categoryId })}
-        />
-        <StylePicker
-          label={t('lists.form.style')}
-          value={fields.style}
-          onChange={style => updateFields({ style })}
-        />
-        <View style={styles.fullWidth}>
-          <SwitchRow
-            icon="arrow-down"
-            title={t('lists.form.sinkCompleted')}
-            value={fields.sinkCompleted}
-            onValueChange={sinkCompleted => updateFields({ sinkCompleted })}
-          />
-        </View>
-        <TextField
-          multiline
-          label={t('lists.form.note')}
-          placeholder={t('lists.form.notePlaceholder')}
-          value={fields.note}
-          maxGraphemes={MAX_LENGTH.note}
-          onChangeText={note => updateFields({ note })}
-        />
-      </ScrollBody>
-    </Screen>
+      </View>
+      <TextField
+        multiline
+        label={t('lists.form.note')}
+        placeholder={t('lists.form.notePlaceholder')}
+        value={fields.note}
+        maxGraphemes={MAX_LENGTH.note}
+        onChangeText={note => updateFields({ note })}
+      />
+    </ActionScreen>
   );
 };
 

@@ -6,6 +6,7 @@ import { createCrashSource } from './crashSource';
 import { createDeviceFiles } from './deviceFiles';
 import { deviceHaptics } from './haptics';
 import { uuidGenerator } from './idGenerator';
+import { deviceScreenReader } from './screenReader';
 import { createSecureStorage } from './secureStorage';
 import { createDeviceStorage } from './storage';
 import { systemAppearance } from './systemAppearance';
@@ -24,6 +25,7 @@ export const createDeviceServices = (): DeviceServices => ({
   haptics: deviceHaptics,
   idGenerator: uuidGenerator,
   lifecycle: appLifecycle,
+  screenReader: deviceScreenReader,
   secureStorage: createSecureStorage(),
   storage: createDeviceStorage(DATABASE_NAME),
   systemAppearance,

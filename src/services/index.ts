@@ -8,6 +8,7 @@ import type { CrashSource } from './crashSource';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
+import type { ScreenReader } from './screenReader';
 import type { SecureStorage } from './secureStorage';
 import type { KeyValueStorage } from './storage';
 import type { SyncStore } from './syncStore';
@@ -26,6 +27,7 @@ export interface Services {
   haptics: Haptics;
   idGenerator: IdGenerator;
   lifecycle: AppLifecycle;
+  screenReader: ScreenReader;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
   /** Null on platforms without iCloud. */

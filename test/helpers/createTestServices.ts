@@ -34,6 +34,7 @@ export const createTestServices = (overrides = {}) => {
     haptics: { triggerFeedback: jest.fn() },
     idGenerator: createSequentialIdGenerator(),
     lifecycle: createManualLifecycle(),
+    screenReader: { announceMessage: jest.fn(), subscribe: jest.fn(() => () => {}) },
     secureStorage: { getInstallId: async () => standInStore.getState().installId },
     storage: createMemoryStorage(),
     syncStore: createCloudKitSyncStore(cloud.connectDevice('a').nativeModule, clock),

@@ -33,7 +33,7 @@ export const ActionScreen = ({ children, footer, notice, ...headerProps }: Actio
   );
 
   return (
-    <Screen {...headerProps} footer={isPinned && footerContent}>
+    <Screen {...headerProps} keyboardMode="overlay" footer={isPinned && footerContent}>
       <ScrollBody>
         {children}
         {!isPinned && footerContent}

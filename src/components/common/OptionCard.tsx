@@ -28,7 +28,7 @@ export const OptionCard = ({
       role="radio"
       label={title}
       aria-checked={isSelected}
-      accessibilityHint={[value, description].filter(Boolean).join(', ')}
+      accessibilityValue={{ text: [value, description].filter(Boolean).join(', ') }}
       onPress={() => onSelect()}
       style={[styles.card, isSelected && styles.selectedCard]}
     >

@@ -19,6 +19,7 @@ export const ProgressBar = ({ label, value, maxValue, color, style }: ProgressBa
   const styles = useStyles();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

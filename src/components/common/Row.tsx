@@ -32,7 +32,7 @@ interface SwitchRowProps extends Omit<RowProps, 'trailing'> {
   onValueChange(value: boolean): void;
 }
 
-const getHint = ({ badge, subtitle }: RowProps) => [badge, subtitle].filter(Boolean).join(', ');
+const getDetails = ({ badge, subtitle }: RowProps) => [badge, subtitle].filter(Boolean).join(', ');
 
 export const Row = ({ icon, color, title, subtitle, badge, trailing }: RowProps) => (
   <View style={styles.row}>
@@ -59,7 +59,7 @@ export const ActionRow = ({ onPress, isDisabled, ...rowProps }: ActionRowProps) 
   return (
     <Touchable
       label={rowProps.title}
-      accessibilityHint={getHint(rowProps)}
+      accessibilityValue={{ text: getDetails(rowProps) }}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={isDisabled && styles.disabled}
@@ -79,7 +79,8 @@ export const SwitchRow = ({ value, onValueChange, ...rowProps }: SwitchRowProps)
       role="switch"
       label={rowProps.title}
       aria-checked={value}
-      accessibilityHint={getHint(rowProps)}
+      // iOS uses a switch's value for its state.
+      accessibilityHint={getDetails(rowProps)}
       onPress={() => onValueChange(!value)}
     >
       <Row

@@ -1,20 +1,23 @@
 /** Shows transient notices above the footer and the keyboard. A new toast replaces the last. */
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { Font, Radius, Shadow, Size, Spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Touchable } from './Touchable';
 
-const NOTICE_DURATION_MS = 3500;
-const UNDO_DURATION_MS = 5000;
+const DURATION_MS = 5000;
+/** Moving a screen reader's focus to the Undo button takes longer than a tap. */
+const SCREEN_READER_DURATION_MS = 20_000;
 /** Clears the floating button. */
 const MIN_BOTTOM_OFFSET = Spacing.lg + Size.floatingButton + Spacing.sm;
 
@@ -41,11 +44,9 @@ let deferredMessage: string | null = null;
 /** Shows `message`, with an Undo button if `onUndo` is given. */
 export const showToast = (message: string, onUndo?: () => void): void => {
   isHostIdle = false;
-  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'notice',
     props: { message, onUndo } satisfies ToastCardProps,
-    visibilityTime: onUndo ? UNDO_DURATION_MS : NOTICE_DURATION_MS,
   });
 };
 
@@ -69,6 +70,7 @@ const handleToastHide = () => {
 const ToastCard = ({ message, onUndo }: ToastCardProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(onUndo ? t('common.undoAvailable', { message }) : message);
 
   const handleUndo = () => {
     Toast.hide();
@@ -104,6 +106,9 @@ export const ToastHost = () => {
   const footerHeight = useFooterStore(({ footer }) => footer?.height ?? 0);
   const isMotionReduced = useReducedMotion();
   const styles = useStyles();
+  const { screenReader } = useServices();
+  const [isScreenReaderOn, setIsScreenReaderOn] = useState(false);
+  useEffect(() => screenReader.subscribe(setIsScreenReaderOn), [screenReader]);
   // Shows a message that a screen deferred before this host mounted.
   useEffect(handleToastHide, []);
 
@@ -118,6 +123,7 @@ export const ToastHost = () => {
         config={TOAST_CONFIG}
         position="bottom"
         bottomOffset={Math.max(MIN_BOTTOM_OFFSET + insets.bottom, footerHeight + Spacing.sm)}
+        visibilityTime={isScreenReaderOn ? SCREEN_READER_DURATION_MS : DURATION_MS}
         avoidKeyboard={false}
         onHide={handleToastHide}
         animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 180 }}

@@ -3,6 +3,7 @@ export { AppText } from './AppText';
 export { AppTextInput } from './AppTextInput';
 export { Badge } from './Badge';
 export { Button } from './Button';
+export { Caption } from './Caption';
 export { CheckMark } from './CheckMark';
 export { Chip } from './Chip';
 export { ColorPicker } from './ColorPicker';

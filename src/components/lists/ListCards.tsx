@@ -52,6 +52,7 @@ export const ListCards = ({ cards, scrollResetKey, getBadge }: ListCardsProps) =
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        flexGrow: 1,
         paddingTop: Spacing.smd,
         paddingBottom: BOTTOM_CLEARANCE + insets.bottom,
       }}

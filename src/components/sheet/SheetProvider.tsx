@@ -90,7 +90,8 @@ export const SheetProvider = ({ children }: SheetProviderProps) => {
 
   return (
     <SheetContext value={controller}>
-      <View aria-hidden={sheet?.isOpen} style={styles.fill}>
+      {/* A collapsable view would re-parent every screen whenever `aria-hidden` changes. */}
+      <View collapsable={false} aria-hidden={sheet?.isOpen} style={styles.fill}>
         {children}
       </View>
       {sheet && (

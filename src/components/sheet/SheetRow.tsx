@@ -27,7 +27,7 @@ export const SheetRow = ({
       label={label}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      accessibilityHint={badge}
+      accessibilityValue={{ text: badge }}
       onPress={() => onSelect()}
       style={styles.row}
     >

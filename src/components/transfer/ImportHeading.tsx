@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
-import { AppText } from '../common';
+import { Headline } from '../common';
 
 interface ImportHeadingProps {
   title: string;
@@ -13,17 +13,11 @@ interface ImportHeadingProps {
 
 export const ImportHeading = ({ title, hint, children }: ImportHeadingProps) => (
   <View style={styles.heading}>
-    <View style={styles.text}>
-      <AppText role="heading" aria-level={2} variant="display">
-        {title}
-      </AppText>
-      <AppText color="secondary">{hint}</AppText>
-    </View>
+    <Headline title={title} message={hint} />
     {children}
   </View>
 );
 
 const styles = StyleSheet.create({
   heading: { gap: Spacing.md, paddingHorizontal: Spacing.md },
-  text: { gap: Spacing.xs },
 });

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FREE_LIMITS, MAX_LENGTH } from '../../../contract/limits';
-import { Spacing } from '../../constants/theme';
+import { Size, Spacing } from '../../constants/theme';
 import { getCategoryGlyph } from '../../domain/display/categoryGlyph';
 import { isBlockedByLimit, isLimitWarning } from '../../domain/import/planImport';
 import type { ListPreview } from '../../domain/import/types';
@@ -12,8 +12,6 @@ import { DetailLine } from './DetailLine';
 import { joinDetails } from './joinDetails';
 
 const SAMPLE_ITEM_COUNT = 3;
-/** Aligns the details with the row's text: padding, icon tile and gap. */
-const DETAILS_INSET = 68;
 
 interface ListPreviewRowProps {
   preview: ListPreview;
@@ -80,7 +78,7 @@ export const ListPreviewRow = ({ preview }: ListPreviewRowProps) => {
 const useStyles = createStylesHook(({ colors }) => ({
   details: {
     gap: Spacing.xs,
-    paddingLeft: DETAILS_INSET,
+    paddingLeft: Size.rowTextInset,
     paddingRight: Spacing.md,
     paddingBottom: Spacing.smd,
   },

@@ -10,7 +10,7 @@ import type { ImportPlan } from '../../domain/import/planImport';
 import type { ListPreview } from '../../domain/import/types';
 import { useTheme } from '../../hooks/useTheme';
 import type { IconName } from '../../types/icon';
-import { AppText, Row } from '../common';
+import { Caption, Row } from '../common';
 import { ListPreviewRow } from './ListPreviewRow';
 import { PreviewSummary } from './PreviewSummary';
 import { RowCard } from './RowCard';
@@ -61,15 +61,7 @@ export const PreviewList = ({ plan }: PreviewListProps) => {
 
   const renderEntry = ({ item: entry }: { item: PreviewEntry }) =>
     entry.type === 'caption' ? (
-      <AppText
-        role="heading"
-        aria-level={3}
-        variant="overline"
-        color="secondary"
-        style={styles.caption}
-      >
-        {entry.title}
-      </AppText>
+      <Caption title={entry.title} style={styles.caption} />
     ) : (
       <RowCard style={styles.card}>
         {entry.type === 'list' ? (
@@ -100,6 +92,6 @@ export const PreviewList = ({ plan }: PreviewListProps) => {
 
 const styles = StyleSheet.create({
   content: { paddingVertical: Spacing.lg },
-  caption: { padding: Spacing.md, paddingBottom: Spacing.sm },
+  caption: { paddingTop: Spacing.md },
   card: { marginHorizontal: Spacing.md, marginBottom: Spacing.sm },
 });

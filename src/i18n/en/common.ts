@@ -12,6 +12,7 @@ export const common = {
   save: 'Save',
   tooLong: 'Keep it to {{maxLength}} characters.',
   undo: 'Undo',
+  undoAvailable: '{{message}}. Undo is available.',
   discard: {
     title: 'Discard changes?',
     message: 'What you entered has not been saved.',

@@ -59,6 +59,17 @@ test('a title with template syntax appears verbatim in a toast', async () => {
   expect(await screen.findByText(`Deleted “${title}”`)).toBeOnTheScreen();
 });
 
+test('a screen reader is told that a deletion can be undone', async () => {
+  const { services } = await renderHome({ lists: 1, items: 0 });
+
+  await pressButton('List menu for List 1');
+  await pressButton('Delete');
+
+  expect(services.screenReader.announceMessage).toHaveBeenLastCalledWith(
+    'Deleted “List 1”. Undo is available.',
+  );
+});
+
 test('dismissing the rename sheet with typed text asks first and keeps the text', async () => {
   await renderHome({ lists: 1, items: 0 });
   await pressButton('List menu for List 1');
