@@ -103,7 +103,8 @@ test.each(['Suggest more', 'Export'])('%s on a full free list opens the Paywall'
 test.each(['Archive', 'Delete'])('%s returns to Home with an Undo', async optionName => {
   await renderList();
   await chooseMenuOption(optionName);
-  await screen.findByText('No lists yet');
+  await screen.findByRole('heading', { name: 'Listwren' });
+  expect(screen.queryByLabelText('List menu for List 1')).not.toBeOnTheScreen();
   await pressButton('Undo');
 
   expect(screen.getByLabelText('List menu for List 1')).toBeOnTheScreen();
