@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createPreviewDevice, type PreviewCommands } from './createPreviewDevice';
 import { Panel } from './Panel';
+import { emulatePhoneInput } from './phoneInput';
 
 declare global {
   interface Window {
@@ -16,6 +17,7 @@ const { services, commands } = createPreviewDevice({
   cloudId: query.get('cloud') ?? 'default',
 });
 window.standIns = commands;
+emulatePhoneInput();
 
 createRoot(document.getElementById('app')!).render(<App services={services} />);
 createRoot(document.getElementById('panel')!).render(<Panel commands={commands} />);

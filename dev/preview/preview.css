@@ -96,7 +96,7 @@ textarea {
   }
 
   /* The transform makes the body the containing block of fixed-position modals. */
-  body {
+  html body {
     width: 390px;
     height: min(844px, 100vh - 48px);
     border-radius: 32px;

@@ -17,9 +17,8 @@ export const useHomeLists = (query: string, selectedFilter: ListFilter) => {
   const { findCategory } = useCategoryIndex();
   const { activeLists, listCountByFilter } = useActiveLists();
   const search = useListSearch(query);
-  const hasLists = useLibrary(
-    state => activeLists.length > 0 || getArchivedLists(state.lists).length > 0,
-  );
+  const lists = useLibrary(state => state.lists);
+  const hasArchivedLists = useMemo(() => getArchivedLists(lists).length > 0, [lists]);
   const hasUncategorizedLists = UNCATEGORIZED_LISTS in listCountByFilter;
   const filter = resolveListFilter(selectedFilter, findCategory, hasUncategorizedLists);
 
@@ -34,7 +33,8 @@ export const useHomeLists = (query: string, selectedFilter: ListFilter) => {
     cards,
     filter,
     category: findCategory(filter),
-    hasLists,
+    hasLists: activeLists.length > 0 || hasArchivedLists,
+    hasArchivedLists,
     hasUncategorizedLists,
     isSearchLoading: search.isLoading,
   };

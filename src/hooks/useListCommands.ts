@@ -10,7 +10,7 @@ import { useStores } from './useStores';
 type ListCommand = 'duplicate' | 'archive' | 'unarchive' | 'delete' | 'restore';
 
 /** Returns a function that builds a list's menu options, each with its toast, Undo and Paywall. */
-export const useListCommands = () => {
+export const useListCommands = (onDuplicated?: (copyId: string) => void) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lists } = useStores();
@@ -31,7 +31,12 @@ export const useListCommands = () => {
           icon: 'copy-outline',
           onSelect: () =>
             lists.duplicateList(id).then(
-              result => reportResult(result, t('lists.duplicated', { title })),
+              result => {
+                reportResult(result, t('lists.duplicated', { title }));
+                if (!result.blockedBy) {
+                  onDuplicated?.(result.listId);
+                }
+              },
               () => showToast(t('lists.duplicateFailed')),
             ),
         },
@@ -62,6 +67,6 @@ export const useListCommands = () => {
         },
       };
     },
-    [lists, navigation, t],
+    [lists, navigation, onDuplicated, t],
   );
 };

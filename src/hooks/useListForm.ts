@@ -48,7 +48,7 @@ export const useListForm = ({ navigation, route }: ScreenProps<'ListForm'>) => {
       return;
     }
     disableLeaveGuard();
-    navigation.replace('ListDetail', { listId: result.listId });
+    navigation.replace('ListDetail', { listId: result.listId, isNew: true });
   };
 
   const updateFields = (patch: Partial<ListFields>) =>

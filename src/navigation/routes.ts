@@ -8,7 +8,8 @@ export type RouteParams = {
   Home: undefined;
   /** Edits `listId` if given; otherwise creates a list in `categoryId`. */
   ListForm: { listId?: string; categoryId?: string | null };
-  ListDetail: { listId: string };
+  /** Scrolls to `itemId` if given. `isNew` focuses the add field. */
+  ListDetail: { listId: string; itemId?: string; isNew?: boolean };
   /** Suggests more items for `listId` if given; otherwise generates a list in `categoryId`. */
   AiGenerate: { listId?: string; categoryId?: string | null };
   /** Shows the `generation` made from `input`. A new list is saved in `categoryId`. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GenerationNotice } from '../components/ai/GenerationNotice';
 import { PreviewRow } from '../components/ai/PreviewRow';
 import { QuotaLine } from '../components/ai/QuotaLine';
-import { ActionScreen, Button, Headline, Notice } from '../components/common';
+import { ActionScreen, Button, DoubleTapGuard, Headline, Notice } from '../components/common';
 import { Spacing } from '../constants/theme';
 import { usePreview } from '../hooks/ai/usePreview';
 import { createStylesHook } from '../hooks/useTheme';
@@ -16,6 +16,7 @@ export const AiPreviewScreen = (props: ScreenProps<'AiPreview'>) => {
   const preview = usePreview(props);
   const { items, keptCount, saveError, generationState } = preview;
   const { isGenerating } = generationState;
+  const { title } = props.route.params.input;
 
   return (
     <ActionScreen
@@ -44,13 +45,14 @@ export const AiPreviewScreen = (props: ScreenProps<'AiPreview'>) => {
               onPress={preview.saveItems}
               style={styles.button}
             />
+            {!isGenerating && <DoubleTapGuard />}
           </View>
         </>
       }
     >
       <Headline
         variant="title"
-        title={props.route.params.input.title}
+        title={preview.isNewList ? title : t('ai.preview.suggestionsTitle', { title })}
         message={t('ai.preview.summary', { keptCount, totalCount: items.length })}
       />
       <View style={styles.rows}>

@@ -1,5 +1,5 @@
 /** All active lists, with search and category filters. */
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common';
 import { CreateButton } from '../components/home/CreateButton';
@@ -13,20 +13,32 @@ import { ALL_LISTS } from '../domain/display/listFilter';
 import { useCategoryIndex } from '../hooks/useCategoryIndex';
 import { useCreateOptions } from '../hooks/useCreateOptions';
 import { useHomeLists } from '../hooks/useHomeLists';
+import { useStores } from '../hooks/useStores';
 import { useSyncNotices } from '../hooks/useSyncNotices';
 import type { ScreenProps } from '../navigation/routes';
 
 export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const { t } = useTranslation();
+  const { lists } = useStores();
   const [query, setQuery] = useState('');
   const [selectedFilter, setSelectedFilter] = useState(ALL_LISTS);
-  const { cards, filter, category, hasLists, hasUncategorizedLists, isSearchLoading } =
-    useHomeLists(query, selectedFilter);
+  const {
+    cards,
+    filter,
+    category,
+    hasLists,
+    hasArchivedLists,
+    hasUncategorizedLists,
+    isSearchLoading,
+  } = useHomeLists(query, selectedFilter);
   const hasCategories = useCategoryIndex().visibleCategories.length > 0;
   const createOptions = useCreateOptions(category?.id ?? null);
   const isSearching = query.trim() !== '';
   const isEmpty = cards.length === 0;
   useSyncNotices();
+
+  // A search could hide a list that was just created.
+  useEffect(() => lists.subscribeToCreation(() => setQuery('')), [lists]);
 
   return (
     <Screen
@@ -73,7 +85,11 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
         />
       )}
       {isEmpty && !isSearching ? (
-        <NoLists category={category} createOptions={createOptions} />
+        <NoLists
+          category={category}
+          hasArchivedLists={hasArchivedLists}
+          createOptions={createOptions}
+        />
       ) : (
         <CreateButton options={createOptions} />
       )}

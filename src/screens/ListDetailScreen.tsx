@@ -1,5 +1,5 @@
 /** One list and its items. Sync can delete or purge the list while it is open. */
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '../components/common';
 import { ListPage } from '../components/listDetail/ListPage';
@@ -10,12 +10,18 @@ import type { Checklist } from '../types/records';
 
 export const ListDetailScreen = ({ navigation, route }: ScreenProps<'ListDetail'>) => {
   const { t } = useTranslation();
-  const { listId } = route.params;
+  const { listId, itemId, isNew = false } = route.params;
   const listView = useListViewValue(listId);
   const storedList = useLibrary(state => state.lists.get(listId));
   // Keeps the screen as it was while it slides away after Archive or Delete.
   const [closingList, setClosingList] = useState<Checklist>();
   const list = closingList ?? storedList;
+
+  useEffect(() => {
+    if (itemId) {
+      listView.viewState.setState({ revealRequest: { itemId } });
+    }
+  }, [itemId, listView]);
 
   const closeList = () => {
     setClosingList(list);
@@ -37,7 +43,7 @@ export const ListDetailScreen = ({ navigation, route }: ScreenProps<'ListDetail'
   }
   return (
     <ListViewContext value={listView}>
-      <ListPage key={listId} list={list} onClose={closeList} />
+      <ListPage key={listId} list={list} isNew={isNew} onClose={closeList} />
     </ListViewContext>
   );
 };

@@ -18,7 +18,7 @@ export const PaywallScreen = ({ route }: ScreenProps<'Paywall'>) => {
   const { billing } = useServices();
   const { resetText } = useQuotaTexts();
   const productSelection = useProducts();
-  const checkout = useCheckout();
+  const checkout = useCheckout(reason);
   const { result } = checkout;
   const hasFailed = result === 'purchaseFailed' || result === 'restoreFailed';
 

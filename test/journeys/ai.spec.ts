@@ -204,3 +204,40 @@ test('Suggest more adds only new items, with one Undo', async ({ page }) => {
   await pressButton(page, 'Undo');
   await expect(getText(page, '0/2')).toBeVisible();
 });
+
+test('a tap on the spot where Regenerate has just appeared does not reach it', async ({ page }) => {
+  await fillForm(page);
+  const tapTargetName = page.evaluate(
+    () =>
+      new Promise(resolve => {
+        new MutationObserver(() => {
+          const box = document.querySelector('[aria-label=Regenerate]')?.getBoundingClientRect();
+          if (box?.width) {
+            resolve(
+              document.elementFromPoint(box.x + 20, box.y + 20).closest('button')?.ariaLabel ??
+                null,
+            );
+          }
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+  );
+
+  await pressButton(page, 'Generate');
+
+  expect(await tapTargetName).toBeNull();
+});
+
+test('a reply that arrives during the leave confirmation replaces it with the Preview', async ({
+  page,
+}) => {
+  const pendingRoute = new Promise(resolve => page.route('**/ai/checklist', resolve));
+  await fillForm(page);
+  await pressButton(page, 'Generate');
+  await pressButton(page, 'Close');
+  await page.getByRole('dialog').waitFor();
+
+  await (await pendingRoute).continue();
+
+  await expect(getHeading(page, 'Preview')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

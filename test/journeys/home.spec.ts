@@ -4,6 +4,7 @@ import {
   chooseCreateOption,
   createList,
   expectCardTitles,
+  getButton,
   getCard,
   getCheckbox,
   getField,
@@ -12,6 +13,7 @@ import {
   seedLists,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getCenter, pressPointer } from './support/pointer';
 
 const searchFor = (page, query) => getField(page, 'Search lists and items').fill(query);
 
@@ -65,10 +67,10 @@ test('ticking does not move a card', async ({ page }) => {
 test('a long press leads to Rename', async ({ page }) => {
   await seedLists(page, { lists: 1, items: 1 });
 
-  await getCard(page, 'List 1').hover();
-  await page.mouse.down();
+  const finger = await pressPointer(page, 'touch', await getCenter(getCard(page, 'List 1')));
   await page.getByRole('dialog').waitFor();
-  await page.mouse.up();
+  await getButton(page, 'Rename').hover({ trial: true });
+  await finger.release();
   await pressButton(page, 'Rename');
   await getField(page, 'Title').fill('Errands');
   await page.keyboard.press('Enter');
@@ -107,6 +109,21 @@ test('search ignores case and accents, and shows the item that matched', async (
 
   await expectCardTitles(page, ['Dinner']);
   await expect(getCard(page, 'Dinner')).toContainText('Crème fraîche');
+});
+
+test('opening a search result shows the item that matched', async ({ page }) => {
+  await seedLists(page, { lists: 1, items: 100 });
+  await searchFor(page, 'item 70');
+
+  await getCard(page, 'List 1').click();
+
+  await expect(getCheckbox(page, 'Item 70')).toBeInViewport();
+});
+
+test('a new list opens with its add field focused', async ({ page }) => {
+  await createList(page, 'Groceries');
+
+  await expect(getField(page, 'Add an item')).toBeFocused();
 });
 
 test('search finds an archived list and labels it', async ({ page }) => {

@@ -23,7 +23,6 @@ export const PreviewRow = ({ item, isDisabled, onChange }: PreviewRowProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
-  const [hasFocused, setHasFocused] = useState(false);
   const isBlank = item.text.trim() === '';
   const displayText = isBlank ? t('ai.preview.blankItem') : item.text;
   // Clearing the field in order to retype it is not an error yet.
@@ -31,10 +30,7 @@ export const PreviewRow = ({ item, isDisabled, onChange }: PreviewRowProps) => {
   const blankMessage = error === 'empty' ? t('ai.preview.blankItemError') : null;
   useAnnouncement(blankMessage);
 
-  const startEditing = () => {
-    setHasFocused(false);
-    setIsEditing(true);
-  };
+  const startEditing = () => setIsEditing(true);
   const stopEditing = () => setIsEditing(false);
 
   return (
@@ -56,14 +52,10 @@ export const PreviewRow = ({ item, isDisabled, onChange }: PreviewRowProps) => {
               autoFocus
               label={t('listDetail.item.field')}
               value={item.text}
-              selection={
-                hasFocused ? undefined : { start: item.text.length, end: item.text.length }
-              }
               returnKeyType="done"
               scrollEnabled={false}
               onChangeText={text => onChange({ text })}
               onSubmit={stopEditing}
-              onFocus={() => setHasFocused(true)}
               onBlur={stopEditing}
               style={styles.text}
             />

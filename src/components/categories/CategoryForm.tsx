@@ -2,21 +2,23 @@
 import { isEqual, pick } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { MAX_LENGTH } from '../../../contract/limits';
 import { DEFAULT_CATEGORY_ICON } from '../../constants/categoryIcons';
-import { DEFAULT_COLOR } from '../../constants/palette';
-import { Spacing } from '../../constants/theme';
+import { DEFAULT_COLOR, PALETTE } from '../../constants/palette';
+import { useCategoryIndex } from '../../hooks/useCategoryIndex';
 import { useSheet, useSheetDismissGuard } from '../../hooks/useSheet';
 import { useStores } from '../../hooks/useStores';
 import type { Category, CategoryFields } from '../../types/records';
 import { Button, ColorPicker, TextField } from '../common';
+import { SheetBody } from '../sheet/SheetBody';
 import { IconPicker } from './IconPicker';
 
-const NEW_CATEGORY: CategoryFields = {
-  name: '',
-  icon: DEFAULT_CATEGORY_ICON,
-  color: DEFAULT_COLOR.light,
+const getDefaultFields = (existingCategories: Category[]): CategoryFields => {
+  const unusedColor = PALETTE.find(({ light }) =>
+    existingCategories.every(({ color }) => color !== light),
+  );
+  return { name: '', icon: DEFAULT_CATEGORY_ICON, color: (unusedColor ?? DEFAULT_COLOR).light };
 };
 
 interface CategoryFormProps {
@@ -29,7 +31,10 @@ export const CategoryForm = ({ category, onSaved }: CategoryFormProps) => {
   const { categories } = useStores();
   const { closeSheet } = useSheet();
   const nameInputRef = useRef<TextInput>(null);
-  const initialFields = category ? pick(category, ['name', 'icon', 'color']) : NEW_CATEGORY;
+  const { visibleCategories } = useCategoryIndex();
+  const [initialFields] = useState(() =>
+    category ? pick(category, ['name', 'icon', 'color']) : getDefaultFields(visibleCategories),
+  );
   const [fields, setFields] = useState(initialFields);
   const [nameError, setNameError] = useState<string | null>(null);
   useSheetDismissGuard(!isEqual(fields, initialFields));
@@ -52,7 +57,7 @@ export const CategoryForm = ({ category, onSaved }: CategoryFormProps) => {
   };
 
   return (
-    <View style={styles.form}>
+    <SheetBody footer={<Button label={t('common.save')} onPress={handleSave} />}>
       <TextField
         ref={nameInputRef}
         label={t('categories.name')}
@@ -73,11 +78,6 @@ export const CategoryForm = ({ category, onSaved }: CategoryFormProps) => {
         color={fields.color}
         onChange={icon => setFields({ ...fields, icon })}
       />
-      <Button label={t('common.save')} onPress={handleSave} />
-    </View>
+    </SheetBody>
   );
 };
-
-const styles = StyleSheet.create({
-  form: { gap: Spacing.smd },
-});

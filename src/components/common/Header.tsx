@@ -70,7 +70,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: Size.header,
-    paddingVertical: Spacing.xs,
+    paddingVertical: (Size.header - Size.touchTarget) / 2,
   },
   title: { flex: 1, textAlign: 'center' },
   rootTitle: { flex: 1, marginLeft: Spacing.sm },

@@ -77,7 +77,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'flex-end',
     gap: Spacing.md,
     marginTop: -Spacing.xs,
-    marginBottom: -Spacing.sm,
   },
   error: { flex: 1 },
 }));

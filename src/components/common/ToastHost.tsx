@@ -19,7 +19,7 @@ const DURATION_MS = 5000;
 /** Moving a screen reader's focus to the Undo button takes longer than a tap. */
 const SCREEN_READER_DURATION_MS = 20_000;
 /** Clears the floating button. */
-const MIN_BOTTOM_OFFSET = Spacing.lg + Size.floatingButton + Spacing.sm;
+const MIN_BOTTOM_OFFSET = Spacing.lg + Size.floatingButton;
 
 interface ToastCardProps {
   message: string;
@@ -104,6 +104,8 @@ const TOAST_CONFIG: ToastConfig = {
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
   const footerHeight = useFooterStore(({ footer }) => footer?.height ?? 0);
+  // Set on the layer, because the library reads `bottomOffset` only when a toast is shown.
+  const bottom = Math.max(MIN_BOTTOM_OFFSET + insets.bottom, footerHeight);
   const isMotionReduced = useReducedMotion();
   const styles = useStyles();
   const { screenReader } = useServices();
@@ -116,13 +118,13 @@ export const ToastHost = () => {
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       pointerEvents="box-none"
-      style={styles.layer}
+      style={[styles.layer, { bottom }]}
     >
       <Toast
         type="notice"
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={Math.max(MIN_BOTTOM_OFFSET + insets.bottom, footerHeight + Spacing.sm)}
+        bottomOffset={Spacing.sm}
         visibilityTime={isScreenReaderOn ? SCREEN_READER_DURATION_MS : DURATION_MS}
         avoidKeyboard={false}
         onHide={handleToastHide}
@@ -133,7 +135,7 @@ export const ToastHost = () => {
 };
 
 const useStyles = createStylesHook(({ colors }) => ({
-  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  layer: StyleSheet.absoluteFill,
   card: {
     flexDirection: 'row',
     alignItems: 'center',

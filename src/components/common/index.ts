@@ -8,6 +8,7 @@ export { CheckMark } from './CheckMark';
 export { Chip } from './Chip';
 export { ColorPicker } from './ColorPicker';
 export { Column } from './Column';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { FormField } from './FormField';
 export { Headline } from './Headline';

@@ -14,7 +14,11 @@ import { SuggestionBar } from './SuggestionBar';
 
 const MAX_INPUT_HEIGHT = 104;
 
-export const AddItemBar = () => {
+interface AddItemBarProps {
+  autoFocus: boolean;
+}
+
+export const AddItemBar = ({ autoFocus }: AddItemBarProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
@@ -42,6 +46,10 @@ export const AddItemBar = () => {
           label={t('listDetail.add.field')}
           placeholder={t('listDetail.add.field')}
           value={text}
+          autoFocus={autoFocus}
+          // iOS applies a pending correction after Return, into the field that was just cleared.
+          autoCorrect={false}
+          spellCheck
           onChangeText={changeText}
           onSubmit={submitText}
           style={styles.input}

@@ -1,5 +1,5 @@
 /** A row while its text is being edited, with the actions on its item. */
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Size, Spacing } from '../../constants/theme';
@@ -29,7 +29,6 @@ export const ItemEditor = ({ itemId, checkbox, onDelete }: ItemEditorProps) => {
   const rowStyles = useRowStyles();
   const styles = useStyles();
   const text = useViewState(state => state.edit?.text ?? '');
-  const [hasFocused, setHasFocused] = useState(false);
 
   return (
     <View {...focusHandlers} style={styles.editor}>
@@ -39,10 +38,8 @@ export const ItemEditor = ({ itemId, checkbox, onDelete }: ItemEditorProps) => {
           autoFocus
           label={t('listDetail.item.field')}
           value={text}
-          selection={hasFocused ? undefined : { start: text.length, end: text.length }}
           returnKeyType="done"
           scrollEnabled={false}
-          onFocus={() => setHasFocused(true)}
           onChangeText={nextText =>
             changeEditText(hasLineBreak(nextText) ? joinLines(nextText) : nextText)
           }

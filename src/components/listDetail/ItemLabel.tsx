@@ -43,8 +43,8 @@ export const ItemLabel = ({ itemId, listStyle }: ItemLabelProps) => {
 };
 
 const styles = StyleSheet.create({
-  number: { minWidth: Spacing.lg, fontVariant: ['tabular-nums'] },
-  text: { flex: 1, paddingVertical: Spacing.smd },
+  number: { minWidth: Spacing.lg + Spacing.xs, fontVariant: ['tabular-nums'] },
+  text: { flex: 1, minWidth: 0, paddingVertical: Spacing.smd },
   compact: { paddingVertical: Spacing.xs },
   done: { textDecorationLine: 'line-through' },
 });

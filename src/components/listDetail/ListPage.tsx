@@ -11,11 +11,12 @@ import { ListProgress } from './ListProgress';
 
 interface ListPageProps {
   list: Checklist;
+  isNew: boolean;
   /** Leaves the screen, before the list is archived or deleted. */
   onClose(): void;
 }
 
-export const ListPage = ({ list, onClose }: ListPageProps) => {
+export const ListPage = ({ list, isNew, onClose }: ListPageProps) => {
   const { t } = useTranslation();
   const { isLoaded, hasFailed, retryLoad } = useItemLoading(list.id);
   const openListMenu = useListMenu(list, onClose);
@@ -24,7 +25,7 @@ export const ListPage = ({ list, onClose }: ListPageProps) => {
     <Screen
       title={list.title}
       actions={[{ label: t('lists.menu'), icon: 'ellipsis-horizontal', onPress: openListMenu }]}
-      footer={isLoaded && list.deletedAt === null && <AddItemBar />}
+      footer={isLoaded && list.deletedAt === null && <AddItemBar autoFocus={isNew} />}
     >
       <ListProgress listId={list.id} />
       {isLoaded && <ItemList list={list} />}

@@ -9,6 +9,7 @@ import { useCategoryIndex } from '../../hooks/useCategoryIndex';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import type { Checklist } from '../../types/records';
 import { AppText, AppTextInput } from '../common';
+import { SheetBody } from '../sheet/SheetBody';
 import { SheetRow } from '../sheet/SheetRow';
 
 /** A sheet is not virtualised, so further lists are reached by search. */
@@ -39,7 +40,7 @@ export const MoveToListMenu = ({ listId, onSelect }: MoveToListMenuProps) => {
     return renderHint('noLists');
   }
   return (
-    <>
+    <SheetBody>
       {otherLists.length > MAX_ROW_COUNT && (
         <AppTextInput
           label={t('listDetail.moveToList.search')}
@@ -61,7 +62,7 @@ export const MoveToListMenu = ({ listId, onSelect }: MoveToListMenuProps) => {
       ))}
       {matchingLists.length === 0 && renderHint('noMatches')}
       {matchingLists.length > MAX_ROW_COUNT && renderHint('moreLists')}
-    </>
+    </SheetBody>
   );
 };
 

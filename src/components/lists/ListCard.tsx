@@ -7,7 +7,7 @@ import { Radius, Shadow, Spacing } from '../../constants/theme';
 import { getCategoryGlyph } from '../../domain/display/categoryGlyph';
 import { useLibrary } from '../../hooks/useStores';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import type { Category, Checklist, Progress } from '../../types/records';
+import type { Category, Checklist, Item, Progress } from '../../types/records';
 import { AppText, Badge, Icon, IconButton, IconTile, ProgressBar, Touchable } from '../common';
 
 const NO_PROGRESS: Progress = { doneCount: 0, totalCount: 0 };
@@ -15,8 +15,8 @@ const NO_PROGRESS: Progress = { doneCount: 0, totalCount: 0 };
 interface ListCardProps {
   list: Checklist;
   category: Category | null;
-  /** Text of the item that matched a search. */
-  matchedText?: string;
+  /** The item that matched a search. */
+  matchedItem?: Item | null;
   badge?: string;
   onOpenMenu(list: Checklist): void;
 }
@@ -25,7 +25,7 @@ const CardContent = memo(
   ({
     list,
     category,
-    matchedText,
+    matchedItem,
     badge,
     onOpenMenu,
     doneCount,
@@ -41,18 +41,27 @@ const CardContent = memo(
     return (
       <View style={styles.card}>
         <Touchable
-          label={[list.title, categoryName, progressLabel, badge, matchedText]
+          label={[list.title, categoryName, progressLabel, badge, matchedItem?.text]
             .filter(Boolean)
             .join(', ')}
-          onPress={() => navigation.navigate('ListDetail', { listId: list.id })}
+          onPress={() =>
+            navigation.navigate('ListDetail', { listId: list.id, itemId: matchedItem?.id })
+          }
           onLongPress={() => onOpenMenu(list)}
           style={styles.body}
         >
           <IconTile size="card" {...glyph} />
           <View style={styles.text}>
-            <AppText variant="title">{list.title}</AppText>
+            <AppText variant="title" numberOfLines={3}>
+              {list.title}
+            </AppText>
             <View style={styles.detailLine}>
-              <AppText variant="detail" color="secondary" style={styles.categoryName}>
+              <AppText
+                variant="detail"
+                color="secondary"
+                numberOfLines={1}
+                style={styles.categoryName}
+              >
                 {categoryName}
               </AppText>
               {badge ? <Badge label={badge} /> : null}
@@ -68,11 +77,11 @@ const CardContent = memo(
                 color={glyph.color}
               />
             )}
-            {matchedText ? (
+            {matchedItem ? (
               <View style={styles.match}>
                 <Icon name="return-down-forward" color={glyph.color} size={16} />
                 <AppText variant="detail" numberOfLines={2} style={styles.matchedText}>
-                  {matchedText}
+                  {matchedItem.text}
                 </AppText>
               </View>
             ) : null}
@@ -124,7 +133,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     columnGap: Spacing.sm,
   },
-  categoryName: { maxWidth: '100%' },
+  categoryName: { flex: 1, minWidth: '40%' },
   count: { marginLeft: 'auto' },
   match: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm, marginTop: Spacing.xs },
   matchedText: { flex: 1 },

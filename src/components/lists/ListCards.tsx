@@ -10,6 +10,8 @@ import { ListCard } from './ListCard';
 
 /** Lets the last card scroll clear of the floating button and of a toast. */
 const BOTTOM_CLEARANCE = Size.floatingButton + Spacing.xl;
+/** How far beyond the viewport cards are rendered, in points. */
+const DRAW_DISTANCE = 150;
 
 interface Card {
   list: Checklist;
@@ -42,13 +44,14 @@ export const ListCards = ({ cards, scrollResetKey, getBadge }: ListCardsProps) =
         <ListCard
           list={list}
           category={findCategory(list.categoryId)}
-          matchedText={matchedItem?.text}
+          matchedItem={matchedItem}
           badge={getBadge?.(list)}
           onOpenMenu={openCardMenu}
         />
       )}
       // A new list is inserted first and must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{

@@ -7,6 +7,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useStores } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import type { Checklist } from '../../types/records';
+import { SheetBody } from '../sheet/SheetBody';
 import { SheetRow } from '../sheet/SheetRow';
 
 interface MoveToCategoryMenuProps {
@@ -27,7 +28,7 @@ export const MoveToCategoryMenu = ({ list }: MoveToCategoryMenuProps) => {
   };
 
   return (
-    <>
+    <SheetBody>
       {[...visibleCategories, null].map(category => (
         <SheetRow
           key={category?.id ?? ''}
@@ -42,6 +43,6 @@ export const MoveToCategoryMenu = ({ list }: MoveToCategoryMenuProps) => {
         icon="add"
         onSelect={() => openCategoryEditor(null, moveList)}
       />
-    </>
+    </SheetBody>
   );
 };

@@ -6,6 +6,7 @@ import { useSheet, useSheetDismissGuard } from '../../hooks/useSheet';
 import { useStores } from '../../hooks/useStores';
 import type { Checklist } from '../../types/records';
 import { Button } from '../common';
+import { SheetBody } from '../sheet/SheetBody';
 import { TitleField } from './TitleField';
 
 interface RenameFormProps {
@@ -29,7 +30,7 @@ export const RenameForm = ({ list }: RenameFormProps) => {
   };
 
   return (
-    <>
+    <SheetBody footer={<Button label={t('common.save')} onPress={handleSave} />}>
       <TitleField
         autoFocus
         value={title}
@@ -37,7 +38,6 @@ export const RenameForm = ({ list }: RenameFormProps) => {
         onChangeText={setTitle}
         onSubmitEditing={handleSave}
       />
-      <Button label={t('common.save')} onPress={handleSave} />
-    </>
+    </SheetBody>
   );
 };

@@ -1,7 +1,7 @@
 /** The bottom sheet's scrim, panel, entry and exit animation, and drag-to-dismiss gesture. */
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -89,7 +89,7 @@ export const BottomSheet = ({
       <Column style={styles.shrinkable}>
         <Animated.View
           onLayout={({ nativeEvent }) => panelHeight.set(nativeEvent.layout.height)}
-          style={[styles.panel, panelStyle]}
+          style={[styles.panel, { paddingBottom: Spacing.md + insets.bottom }, panelStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View>
@@ -113,13 +113,7 @@ export const BottomSheet = ({
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: Spacing.md + insets.bottom }]}
-          >
-            {children}
-          </ScrollView>
+          {children}
         </Animated.View>
       </Column>
     </KeyboardAvoidingView>
@@ -152,5 +146,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: Spacing.xs,
   },
   title: { flex: 1 },
-  content: { paddingHorizontal: Spacing.md },
 }));

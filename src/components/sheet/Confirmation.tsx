@@ -1,9 +1,10 @@
 /** Sheet content that asks the user to confirm or cancel an action. */
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme';
 import type { ConfirmationRequest } from '../../hooks/useSheet';
 import { AppText, Button } from '../common';
+import { SheetBody } from './SheetBody';
 
 interface ConfirmationProps extends Omit<ConfirmationRequest, 'title'> {
   onCancel(): void;
@@ -19,7 +20,7 @@ export const Confirmation = ({
 }: ConfirmationProps) => {
   const { t } = useTranslation();
   return (
-    <View style={styles.content}>
+    <SheetBody>
       <AppText color="secondary" style={styles.message}>
         {message}
       </AppText>
@@ -29,11 +30,10 @@ export const Confirmation = ({
         onPress={onConfirm}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
-    </View>
+    </SheetBody>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { gap: Spacing.sm },
   message: { paddingHorizontal: Spacing.xs, paddingBottom: Spacing.sm },
 });

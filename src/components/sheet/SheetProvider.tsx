@@ -6,10 +6,11 @@ import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Spacing } from '../../constants/theme';
 import { SheetContext, type SheetController, type SheetRequest } from '../../hooks/useSheet';
+import { DoubleTapGuard } from '../common';
 import { BottomSheet } from './BottomSheet';
 import { Confirmation } from './Confirmation';
+import { SheetBody } from './SheetBody';
 import { SheetRow } from './SheetRow';
 
 interface SheetState extends SheetRequest {
@@ -56,9 +57,13 @@ export const SheetProvider = ({ children }: SheetProviderProps) => {
       openMenu: (title, options) =>
         openSheet({
           title,
-          content: options.map(option => (
-            <SheetRow key={option.label} {...option} onSelect={closeBefore(option.onSelect)} />
-          )),
+          content: (
+            <SheetBody>
+              {options.map(option => (
+                <SheetRow key={option.label} {...option} onSelect={closeBefore(option.onSelect)} />
+              ))}
+            </SheetBody>
+          ),
         }),
       openConfirmation: ({ title, ...request }) =>
         openSheet({
@@ -127,6 +132,7 @@ export const SheetProvider = ({ children }: SheetProviderProps) => {
                 />
               )}
             </BottomSheet>
+            <DoubleTapGuard key={sheet.contentKey} />
           </GestureHandlerRootView>
         </Modal>
       )}
@@ -136,6 +142,6 @@ export const SheetProvider = ({ children }: SheetProviderProps) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { gap: Spacing.sm },
+  content: { flexShrink: 1 },
   hidden: { display: 'none' },
 });

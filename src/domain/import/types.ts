@@ -19,6 +19,7 @@ export type SkipReason =
   | 'missingColumns'
   | 'newerVersion'
   | 'noItems'
+  | 'coveredByBackup'
   | 'trashedNote'
   | 'textNote';
 

@@ -3,6 +3,7 @@ import type { ItemFields } from '../../types/records';
 import { findTextError } from '../textFields';
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
+const DIVIDER_LINE = /^\s*[-*_=]{3,}\s*$/;
 
 interface EntryLine extends ItemFields {
   /** The line as entered, with its bullet or checkbox. */
@@ -38,9 +39,18 @@ export const findInsertedText = (previousText: string, nextText: string): string
 /** Returns the items in the add field's text. A single line is taken literally, markers included. */
 export const parseEntry = (entryText: string): EntryLine[] => {
   const lines = hasLineBreak(entryText)
-    ? entryText.split(LINE_BREAK).map(source => ({ ...parseListLine(source), source }))
+    ? entryText
+        .split(LINE_BREAK)
+        .filter(source => !DIVIDER_LINE.test(source))
+        .map(source => ({ ...parseListLine(source), source }))
     : [{ text: entryText.trim(), done: false, source: entryText }];
   return lines.filter(line => line.text !== '');
+};
+
+/** True if `pastedText` begins with a bullet, list number or checkbox. */
+export const startsWithMarker = (pastedText: string): boolean => {
+  const [firstLine] = parseEntry(pastedText);
+  return firstLine !== undefined && firstLine.text !== firstLine.source.trim();
 };
 
 export const isTooLong = (itemText: string): boolean =>

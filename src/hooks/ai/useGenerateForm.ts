@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { isValidInput, type GenerationInput } from '../../domain/ai/generation';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../useLeaveGuard';
+import { useSheet } from '../useSheet';
 import { useIsPro, useStores } from '../useStores';
 import { useGeneration } from './useGeneration';
 import { useTargetList } from './useTargetList';
@@ -10,6 +11,7 @@ import { useTargetList } from './useTargetList';
 /** State and submit action of the form behind AI generate and Suggest more. */
 export const useGenerateForm = ({ navigation, route }: ScreenProps<'AiGenerate'>) => {
   const { aiQuota } = useStores();
+  const { closeSheet } = useSheet();
   const isFocused = useIsFocused();
   const isPro = useIsPro();
   const targetList = useTargetList(route.params.listId);
@@ -39,9 +41,11 @@ export const useGenerateForm = ({ navigation, route }: ScreenProps<'AiGenerate'>
   const submitForm = () => {
     setIsSubmitted(true);
     if (isValidInput(input)) {
-      generationState.generateItems(input, generation =>
-        navigation.navigate('AiPreview', { input, generation, categoryId: fields.categoryId }),
-      );
+      generationState.generateItems(input, generation => {
+        // The reply can arrive while the leave confirmation is open.
+        closeSheet();
+        navigation.navigate('AiPreview', { input, generation, categoryId: fields.categoryId });
+      });
     }
   };
 

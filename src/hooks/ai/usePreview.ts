@@ -78,10 +78,10 @@ export const usePreview = ({ navigation, route }: ScreenProps<'AiPreview'>) => {
       navigation.navigate('Paywall', { reason: 'items', listId });
       return;
     }
-    const { undo } = stores.items.addItems(listId, keptItems);
+    const { addedIds, undo } = stores.items.addItems(listId, keptItems);
     showToast(t('listDetail.add.pasted', { count: keptItems.length }), undo);
     disableLeaveGuard();
-    navigation.popTo('ListDetail', { listId });
+    navigation.popTo('ListDetail', { listId, itemId: addedIds.at(-1) });
   };
 
   const saveItems = () => {

@@ -79,14 +79,13 @@ export const useDragToReorder = (
 
   const onBegin = ({ y, handlerTag }: PanGestureBeginEvent) => {
     'worklet';
+    startY.set(y);
+    scheduleOnRN(beginTouch, y);
     const { top, bottom } = movableRange.get();
     if (y < top || y > bottom) {
       // Leaves the touch to the scroll view.
       GestureStateManager.fail(handlerTag);
-      return;
     }
-    startY.set(y);
-    scheduleOnRN(beginTouch, y);
   };
 
   const onActivate = ({ y }: PanGestureActiveEvent) => {

@@ -8,6 +8,7 @@ import {
   isTooLong,
   joinLines,
   parseEntry,
+  startsWithMarker,
 } from '../../domain/listDetail/itemEntry';
 import type { Suggestion } from '../../stores/types';
 import { useStores } from '../useStores';
@@ -44,8 +45,12 @@ export const useItemEntry = () => {
   };
 
   const changeText = (nextText: string) => {
-    if (!hasLineBreak(findInsertedText(text, nextText))) {
+    const insertedText = findInsertedText(text, nextText);
+    if (!hasLineBreak(insertedText)) {
       setText(nextText);
+    } else if (startsWithMarker(insertedText)) {
+      // A marker begins a new item, even directly after typed text.
+      addEntry(nextText.replace(insertedText, match => `\n${match}`));
     } else if (parseEntry(nextText).length > 1) {
       addEntry(nextText);
     } else {

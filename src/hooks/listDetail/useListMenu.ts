@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/common';
+import type { ScreenProps } from '../../navigation/routes';
 import type { Undo } from '../../stores/types';
 import type { Checklist } from '../../types/records';
 import { useListCommands } from '../useListCommands';
@@ -12,12 +13,14 @@ import { useItemEditing } from './useItemEditing';
 /** Returns a function that opens the list menu. `closeList` runs before Archive and Delete. */
 export const useListMenu = (list: Checklist, closeList: () => void): (() => void) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'ListDetail'>['navigation']>();
   const { items, library } = useStores();
   const { openMenu } = useSheet();
   const { proBadge, runIfPro } = useProGate();
   const { finishEdit } = useItemEditing();
-  const getListCommands = useListCommands();
+  const getListCommands = useListCommands(copyId =>
+    navigation.replace('ListDetail', { listId: copyId }),
+  );
   const listId = list.id;
 
   const changeTickedItems = (action: (listId: string) => Undo, result: 'unchecked' | 'cleared') => {

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../../components/common';
 import {
   findMoveIndex,
@@ -26,7 +25,7 @@ const MOVE_ICONS: Record<RowMove, IconName> = {
 /** Returns what a row's controls and gestures do. One instance serves every row of a list. */
 export const useRowCommands = () => {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { haptics, screenReader } = useServices();
   const { items, library } = useStores();
   const { openMenu } = useSheet();
   const { listId, rowOrder, viewState } = useListView();
@@ -73,7 +72,7 @@ export const useRowCommands = () => {
       const toIndex = findMoveIndex(order, itemId, move);
       if (toIndex !== null) {
         moveItemToIndex(itemId, toIndex);
-        AccessibilityInfo.announceForAccessibility(
+        screenReader.announceMessage(
           t('listDetail.item.position', { position: toIndex + 1, total: order.rowIds.length }),
         );
       }
@@ -123,7 +122,7 @@ export const useRowCommands = () => {
       runAccessibilityAction,
       accessibilityActions: { movable: [...moveActions, deleteAction], sunk: [deleteAction] },
     };
-  }, [editing, haptics, items, library, listId, openMenu, rowOrder, t, viewState]);
+  }, [editing, haptics, items, library, listId, openMenu, rowOrder, screenReader, t, viewState]);
 };
 
 export type RowCommands = ReturnType<typeof useRowCommands>;

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/common';
+import type { PaywallReason } from '../../navigation/routes';
 import type {
   PurchaseResult,
   RestoreResult,
@@ -19,7 +20,7 @@ export interface Checkout {
 }
 
 /** The Paywall's purchase and restore actions. Closes the screen once Pro is active by any means. */
-export const useCheckout = (): Checkout => {
+export const useCheckout = (reason: PaywallReason): Checkout => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -31,10 +32,10 @@ export const useCheckout = (): Checkout => {
 
   useEffect(() => {
     if (isPro && isFocused) {
-      showToast(t('pro.activated'));
+      showToast(t(reason === 'sync' ? 'pro.activatedForSync' : 'pro.activated'));
       navigation.goBack();
     }
-  }, [isFocused, isPro, navigation, t]);
+  }, [isFocused, isPro, navigation, reason, t]);
 
   const trackResult = async (request: Promise<PurchaseResult | RestoreResult>) => {
     setResult(null);

@@ -30,6 +30,7 @@ export const ai = {
   },
   preview: {
     title: 'Preview',
+    suggestionsTitle: 'Suggestions for {{title}}',
     summary: '{{keptCount}} of {{totalCount}} kept. Tap an item to edit it.',
     blankItem: 'Empty item',
     blankItemError: 'Type something, or untick this item.',

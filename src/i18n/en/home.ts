@@ -8,6 +8,8 @@ export const home = {
   allLists: 'All',
   emptyTitle: 'No lists yet',
   emptyHint: 'Start your own, or describe a plan and get a checklist for it.',
+  allArchivedTitle: 'No active lists',
+  openArchive: 'See archived lists',
   emptyCategoryTitle: 'No lists in {{name}}',
   emptyCategoryHint: 'A list you make here starts in this category.',
   noResultsTitle: 'No results',

@@ -4,6 +4,7 @@ export const pro = {
   title: 'Listwren Pro',
   appleOnly: 'Pro and iCloud sync are Apple services, available on iPhone and iPad.',
   activated: 'Listwren Pro is active',
+  activatedForSync: 'Listwren Pro is active. Turn on Cloud sync to back up your lists.',
   restore: 'Restore purchases',
   terms: 'Terms',
   termsFailed: "Couldn't open the terms. Try again.",

@@ -111,6 +111,7 @@ export const transfer = {
       missingColumns: "This isn't a Todoist CSV file: it needs a TYPE and a CONTENT column.",
       newerVersion: 'This backup is from a newer version of Listwren. Update the app to import it.',
       noItems: 'There are no items in this file.',
+      coveredByBackup: 'The backup you picked has the same lists.',
       trashedNote: 'This note is in the trash in Google Keep.',
       textNote: 'This is a text note, not a checklist.',
     },

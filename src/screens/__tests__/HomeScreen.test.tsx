@@ -40,6 +40,29 @@ test('a long press opens the card menu', async () => {
   }
 });
 
+test('creating a list clears the search that would hide it', async () => {
+  await renderHome({ lists: 1, items: 0 });
+  await typeInField('Search lists and items', 'zebra');
+
+  await pressButton('Create');
+  await pressButton('New list');
+  await typeInField('Title', 'Trip');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'List menu for Trip' })).toBeOnTheScreen();
+});
+
+test('with every list archived, the empty state leads to the archive', async () => {
+  await renderHome({ lists: 1, items: 0 });
+  await pressButton('List menu for List 1');
+  await pressButton('Archive');
+
+  await pressButton('See archived lists');
+
+  expect(await screen.findByRole('heading', { name: 'Archived' })).toBeOnTheScreen();
+});
+
 test('a right-to-left title aligns to the right', async () => {
   await renderHome({ lists: 1, items: 0 });
 

@@ -1,8 +1,9 @@
 import { attemptAsync } from 'es-toolkit';
+import { isCoveredByBackup } from '../../domain/import/backupCoverage';
 import { stageDrafts, type StagingContext } from '../../domain/import/drafts';
 import { checkFile, parseFile, rejectBinaryFile } from '../../domain/import/parseFile';
 import { createStepReporter, type ReportProgress } from '../../domain/import/progress';
-import type { ImportSource, ParseResult } from '../../domain/import/types';
+import type { ImportSource, ParseResult, StagedList } from '../../domain/import/types';
 import type { Services } from '../../services';
 import type { PickedFile } from '../../services/files';
 import { createTimeSlicer } from '../library/timeSlicer';
@@ -33,6 +34,7 @@ const collectSource = async (
   reportProgress: ReportProgress,
 ): Promise<ImportSource> => {
   const source: ImportSource = { stagedLists: [], backups: [], skippedFiles: [] };
+  const stagedFiles: { fileName: string; lists: StagedList[] }[] = [];
   for (const [index, file] of pickedFiles.entries()) {
     const reportFileProgress = createStepReporter(reportProgress, index, pickedFiles.length);
     const result = await readFile(file, createStepReporter(reportFileProgress, 0, 2));
@@ -42,11 +44,20 @@ const collectSource = async (
     } else if (result.kind === 'backup') {
       source.backups.push(result.backup);
     } else {
-      source.stagedLists = source.stagedLists.concat(
-        await stageDrafts(result.drafts, context, createStepReporter(reportFileProgress, 1, 2)),
-      );
+      const reportStaging = createStepReporter(reportFileProgress, 1, 2);
+      stagedFiles.push({
+        fileName: file.name,
+        lists: await stageDrafts(result.drafts, context, reportStaging),
+      });
     }
     await reportFileProgress(1);
+  }
+  for (const { fileName, lists } of stagedFiles) {
+    if (source.backups.some(backup => isCoveredByBackup(lists, backup))) {
+      source.skippedFiles.push({ fileName, reason: 'coveredByBackup' });
+    } else {
+      source.stagedLists = source.stagedLists.concat(lists);
+    }
   }
   return source;
 };

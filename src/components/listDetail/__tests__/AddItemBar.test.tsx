@@ -90,6 +90,28 @@ test('one pasted line stays in the field without its line break', async () => {
   expect(getField()).toHaveProp('value', 'Tent');
 });
 
+test('one pasted line with a ticked box arrives ticked', async () => {
+  await renderList({ items: 0 });
+  await typeInField(FIELD, '- [x] Tent\n');
+
+  expect(getCheckbox('Tent')).toBeChecked();
+});
+
+test('a pasted bullet after typed text begins a new item', async () => {
+  await renderList({ items: 0 });
+  await typeInField(FIELD, 'Milk');
+  await typeInField(FIELD, 'Milk- Eggs\n- Bread');
+
+  expect(getItemTexts()).toEqual(['Milk', 'Eggs', 'Bread']);
+});
+
+test('a pasted divider line is not an item', async () => {
+  await renderList({ items: 0 });
+  await typeInField(FIELD, 'Tent\n---\nMap');
+
+  expect(getItemTexts()).toEqual(['Tent', 'Map']);
+});
+
 test('the suggestion for a ticked item unticks it instead of adding a copy', async () => {
   await renderList();
   await pressControl('checkbox', 'Item 2');

@@ -40,6 +40,29 @@ test('a second import has nothing to change', async () => {
   });
 });
 
+test('picking both files of one export imports each list once', async () => {
+  await importFiles(device, [FIXTURE]);
+  const textFile = await exportAsPickedFile(device, 'text');
+
+  const plan = await previewFiles(await startDevice(), [
+    textFile,
+    await exportAsPickedFile(device),
+  ]);
+
+  expect(plan.previews).toHaveLength(2);
+  expect(plan.skippedFiles).toEqual([{ fileName: textFile.name, reason: 'coveredByBackup' }]);
+});
+
+test('a text file with an item that the picked backup lacks is not skipped', async () => {
+  await importFiles(device, [FIXTURE]);
+  const exportedText = await (await exportAsPickedFile(device, 'text')).readText();
+  const editedFile = createPickedFile('edited.txt', `${exportedText}[ ] One more\n`);
+
+  const plan = await previewFiles(await startDevice(), [editedFile, FIXTURE]);
+
+  expect(plan.skippedFiles).toEqual([]);
+});
+
 test('an undone import can be repeated', async () => {
   (await importFiles(device, [FIXTURE])).undo();
 
