@@ -17,9 +17,6 @@ export const connectDatabase = async (databaseUrl: string): Promise<Database> =>
     query_timeout: DATABASE_TIMEOUT_MS,
     // Releases the locks of a replica that becomes unreachable during a transaction.
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
-    // Commits do not wait for the disk, because unpaid requests queue on one budget row. A crash
-    // of PostgreSQL itself can leave the generations of its last 600 ms uncharged.
-    options: '-c synchronous_commit=off',
   });
   // A lost connection emits 'error', which ends the process unless it has a listener. The pool
   // replaces the connection, and any query that was using it rejects.

@@ -117,6 +117,9 @@ export const createPostgresLedger = (
   return {
     reserveGeneration: request =>
       runTransaction(database, async client => {
+        // Unpaid requests queue on the budget row, so this commit does not wait for the disk. A
+        // reservation lost in a database crash fails `confirm`, whose own commit is durable.
+        await client.query('SET LOCAL synchronous_commit = off');
         const context = createContext(request);
         await lockQuota(client, context);
         const attempts = await selectAttempts(client, context);
