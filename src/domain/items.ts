@@ -4,12 +4,14 @@ import { editRecord, isLive } from './records';
 import { parseText } from './textFields';
 import { formatTimestamp } from './time';
 
+export const NO_PROGRESS: Progress = { doneCount: 0, totalCount: 0 };
+
 /** Returns the non-deleted items in manual order. */
 export const getOrderedItems = (items: ReadonlyMap<string, Item>): Item[] =>
   sortByManualOrder(Array.from(items.values()).filter(isLive));
 
 export const countProgress = (items: ReadonlyMap<string, Item>): Progress => {
-  const progress = { doneCount: 0, totalCount: 0 };
+  const progress = { ...NO_PROGRESS };
   items.forEach(item => {
     if (isLive(item)) {
       progress.totalCount += 1;

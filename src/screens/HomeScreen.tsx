@@ -1,5 +1,5 @@
 /** All active lists, with search and category filters. */
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common';
 import { CreateButton } from '../components/home/CreateButton';
@@ -20,7 +20,9 @@ import type { ScreenProps } from '../navigation/routes';
 export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const { t } = useTranslation();
   const { lists } = useStores();
-  const [query, setQuery] = useState('');
+  const [typedQuery, setTypedQuery] = useState('');
+  // The results render at a lower priority, so that they never hold up typing.
+  const query = useDeferredValue(typedQuery);
   const [selectedFilter, setSelectedFilter] = useState(ALL_LISTS);
   const {
     cards,
@@ -38,7 +40,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   useSyncNotices();
 
   // A search could hide a list that was just created.
-  useEffect(() => lists.subscribeToCreation(() => setQuery('')), [lists]);
+  useEffect(() => lists.subscribeToCreation(() => setTypedQuery('')), [lists]);
 
   return (
     <Screen
@@ -60,7 +62,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
       <UnreadableDataNotice />
       {(hasLists || hasCategories || isSearching) && (
         <>
-          <SearchField query={query} onChange={setQuery} />
+          <SearchField query={typedQuery} onChange={setTypedQuery} />
           <FilterChips
             filter={filter}
             hasUncategorizedLists={hasUncategorizedLists}

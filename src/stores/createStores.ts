@@ -4,6 +4,7 @@ import { createGenerator } from './ai/createGenerator';
 import { createQuotaStore } from './ai/createQuotaStore';
 import { createAnalytics } from './analytics/createAnalytics';
 import { createDataStores } from './createDataStores';
+import { createDeferredView } from './library/createDeferredView';
 import { createSubscriptionStore } from './subscription/createSubscriptionStore';
 
 /** The text left in each list's add field. */
@@ -35,6 +36,7 @@ export const createStores = (services: Services) => {
     ...dataStores,
     aiQuota,
     analytics,
+    deferredLibrary: createDeferredView(dataStores.library, services.clock),
     generator,
     itemDrafts,
     subscription,

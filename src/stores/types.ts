@@ -53,7 +53,7 @@ export interface LibraryState {
   categories: ReadonlyMap<string, Category>;
   lists: ReadonlyMap<string, Checklist>;
   progressByListId: ReadonlyMap<string, Progress>;
-  /** Has an entry only for lists whose items are loaded. */
+  /** Has an entry only for lists whose items are loaded. Each inner map is in manual order. */
   itemsByListId: ReadonlyMap<string, ReadonlyMap<string, Item>>;
 }
 

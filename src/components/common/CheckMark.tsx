@@ -22,7 +22,12 @@ export const CheckMark = ({ isChecked, shape = 'circle', size = 24 }: CheckMarkP
         { width: size, height: size },
       ]}
     >
-      {isChecked && <Icon name="checkmark-sharp" color={colors.onAccent} size={size - 8} />}
+      {/* Always mounted, so that a tick changes only colours and needs no layout. */}
+      <Icon
+        name="checkmark-sharp"
+        color={isChecked ? colors.onAccent : 'transparent'}
+        size={size - 8}
+      />
     </View>
   );
 };
@@ -33,6 +38,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     borderWidth: 2,
     borderColor: colors.secondary,
+    pointerEvents: 'none',
   },
   circle: { borderRadius: Radius.pill },
   square: { borderRadius: Radius.sm },

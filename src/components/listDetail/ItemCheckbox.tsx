@@ -1,8 +1,9 @@
 /** An item's checkbox. It also carries the screen-reader actions that stand for drag and swipe. */
+import { Pressable } from 'react-native';
 import { useIsDone, useIsSunk, useItemText } from '../../hooks/listDetail/useItemFields';
 import type { RowCommands } from '../../hooks/listDetail/useRowCommands';
 import type { Checklist } from '../../types/records';
-import { CheckMark, Touchable } from '../common';
+import { CheckMark } from '../common';
 import { CHECK_MARKS, useRowStyles } from './rowStyles';
 
 export interface ItemCheckboxProps {
@@ -19,10 +20,11 @@ export const ItemCheckbox = ({ itemId, list, commands }: ItemCheckboxProps) => {
     commands.accessibilityActions[useIsSunk(itemId) ? 'sunk' : 'movable'];
   const isReadOnly = list.deletedAt !== null;
 
+  // The tick is the press feedback. A pressed style would add two renders to each one.
   return (
-    <Touchable
+    <Pressable
       role="checkbox"
-      label={text}
+      aria-label={text}
       aria-checked={isDone}
       disabled={isReadOnly}
       accessibilityActions={isReadOnly ? undefined : accessibilityActions}
@@ -33,6 +35,6 @@ export const ItemCheckbox = ({ itemId, list, commands }: ItemCheckboxProps) => {
       style={styles.checkbox}
     >
       <CheckMark isChecked={isDone} {...CHECK_MARKS[list.style]} />
-    </Touchable>
+    </Pressable>
   );
 };

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
-import { useLibrary } from '../../hooks/useStores';
+import { useProgress } from '../../hooks/useProgress';
 import { AppText, ProgressBar } from '../common';
 
 interface ListProgressProps {
@@ -11,8 +11,7 @@ interface ListProgressProps {
 
 export const ListProgress = ({ listId }: ListProgressProps) => {
   const { t } = useTranslation();
-  const { doneCount = 0, totalCount = 0 } =
-    useLibrary(state => state.progressByListId.get(listId)) ?? {};
+  const { doneCount, totalCount } = useProgress(listId);
   const isComplete = totalCount > 0 && doneCount === totalCount;
 
   return (

@@ -1,16 +1,14 @@
 /** A list's card: category tile, title, progress and a menu button. */
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Radius, Shadow, Spacing } from '../../constants/theme';
 import { getCategoryGlyph } from '../../domain/display/categoryGlyph';
-import { useLibrary } from '../../hooks/useStores';
+import { useProgress } from '../../hooks/useProgress';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import type { Category, Checklist, Item, Progress } from '../../types/records';
+import type { Category, Checklist, Item } from '../../types/records';
 import { AppText, Badge, Icon, IconButton, IconTile, ProgressBar, Touchable } from '../common';
-
-const NO_PROGRESS: Progress = { doneCount: 0, totalCount: 0 };
 
 interface ListCardProps {
   list: Checklist;
@@ -21,20 +19,13 @@ interface ListCardProps {
   onOpenMenu(list: Checklist): void;
 }
 
-const CardContent = memo(
-  ({
-    list,
-    category,
-    matchedItem,
-    badge,
-    onOpenMenu,
-    doneCount,
-    totalCount,
-  }: ListCardProps & Progress) => {
+export const ListCard = memo(
+  ({ list, category, matchedItem, badge, onOpenMenu }: ListCardProps) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const styles = useStyles();
     const glyph = getCategoryGlyph(category, useTheme());
+    const { doneCount, totalCount } = useProgress(list.id);
     const categoryName = category?.name ?? t('categories.uncategorized');
     const progressLabel = t('lists.progress', { doneCount, totalCount });
 
@@ -97,17 +88,6 @@ const CardContent = memo(
     );
   },
 );
-
-/** Defers progress changes, so that a card under the open list does not delay the frame of a tick. */
-export const ListCard = memo((props: ListCardProps) => {
-  const listId = props.list.id;
-  const progress = useLibrary(state => state.progressByListId.get(listId) ?? NO_PROGRESS);
-  const deferred = useDeferredValue(useMemo(() => ({ listId, progress }), [listId, progress]));
-  // A recycled card must not show the progress of its previous list.
-  return (
-    <CardContent {...props} {...(deferred.listId === listId ? deferred.progress : progress)} />
-  );
-});
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: {

@@ -1,5 +1,5 @@
 import type { Item } from '../../types/records';
-import { getOrderedItems } from '../items';
+import { isLive } from '../records';
 
 export interface RowOrder {
   /** Ids of the non-deleted items in manual order. */
@@ -13,6 +13,7 @@ export interface RowOrder {
 export const ROW_MOVES = ['top', 'up', 'down', 'bottom'] as const;
 export type RowMove = (typeof ROW_MOVES)[number];
 
+/** `items` must be in manual order, as the library keeps them. */
 export const arrangeRows = (
   items: ReadonlyMap<string, Item>,
   isSunk: (item: Item) => boolean,
@@ -20,9 +21,11 @@ export const arrangeRows = (
   const manualIds: string[] = [];
   const movableIds: string[] = [];
   const sunkIds: string[] = [];
-  getOrderedItems(items).forEach(item => {
-    manualIds.push(item.id);
-    (isSunk(item) ? sunkIds : movableIds).push(item.id);
+  items.forEach(item => {
+    if (isLive(item)) {
+      manualIds.push(item.id);
+      (isSunk(item) ? sunkIds : movableIds).push(item.id);
+    }
   });
   return { manualIds, rowIds: movableIds.concat(sunkIds), movableCount: movableIds.length };
 };

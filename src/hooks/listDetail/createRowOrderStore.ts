@@ -13,8 +13,8 @@ type Interaction = 'touch' | 'scroll' | 'drag';
 export interface RowOrderStore extends ReadonlyStore<RowOrder> {
   /** Follows the library. Returns an unsubscribe function. */
   subscribeToLibrary(): () => void;
-  /** Call before toggling an item: its row stays where it is until the sink delay has passed. */
-  pinRow(itemId: string): void;
+  /** Calls `toggleItem`, and keeps the item's row at its index until the sink delay has passed. */
+  toggleInPlace(itemId: string, toggleItem: () => void): void;
   /** Suspends the sink delay while any interaction is active, and restarts it afterwards. */
   setInteraction(interaction: Interaction, isActive: boolean): void;
 }
@@ -31,6 +31,7 @@ export const createRowOrderStore = (
   const pinnedDoneById = new Map<string, boolean>();
   const activeInteractions = new Set<Interaction>();
   let cancelSinkTimer: () => void = noop;
+  let isTogglingInPlace = false;
 
   const getItems = (state: LibraryState) => state.itemsByListId.get(listId);
   const getList = (state: LibraryState) => state.lists.get(listId);
@@ -69,7 +70,9 @@ export const createRowOrderStore = (
     subscribeToLibrary: () => {
       refreshOrder();
       const unsubscribe = library.subscribe((state, previous) => {
-        if (getItems(state) !== getItems(previous) || getList(state) !== getList(previous)) {
+        const hasChanged =
+          getItems(state) !== getItems(previous) || getList(state) !== getList(previous);
+        if (hasChanged && !isTogglingInPlace) {
           refreshOrder();
         }
       });
@@ -78,11 +81,15 @@ export const createRowOrderStore = (
         cancelSinkTimer();
       };
     },
-    pinRow: itemId => {
+    toggleInPlace: (itemId, toggleItem) => {
       const item = getItems(library.getState())?.get(itemId);
       if (item && !pinnedDoneById.has(itemId)) {
         pinnedDoneById.set(itemId, item.done);
       }
+      // A pinned row cannot move, so this change needs no pass over the list.
+      isTogglingInPlace = true;
+      toggleItem();
+      isTogglingInPlace = false;
       restartSinkTimer();
     },
     setInteraction: (interaction, isActive) => {

@@ -47,8 +47,7 @@ export const useRowCommands = () => {
         // The list must not scroll after the row when it sinks.
         viewState.setState({ revealRequest: null });
       }
-      rowOrder.pinRow(id);
-      items.toggleItem(listId, id);
+      rowOrder.toggleInPlace(id, () => items.toggleItem(listId, id));
     };
 
     const deleteItem = (itemId: string) => {

@@ -1,16 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { countProgress } from '../../domain/items';
+import { countProgress, NO_PROGRESS } from '../../domain/items';
 import { isLive, isMarker } from '../../domain/records';
 import type { Clock } from '../../services/clock';
-import type {
-  Category,
-  Checklist,
-  Item,
-  Progress,
-  Stamped,
-  TaggedRecord,
-} from '../../types/records';
+import type { Category, Checklist, Item, Stamped, TaggedRecord } from '../../types/records';
 import type { PersistenceCore } from '../persistence/createPersistence';
 import { PagedCollection } from '../persistence/PagedCollection';
 import type { LibraryState, ReadonlyStore } from '../types';
@@ -52,8 +45,6 @@ export interface Database {
   /** Reports each `applyChanges` that stores an unsent version. Returns an unsubscribe function. */
   subscribeToUnsentChanges(listener: () => void): () => void;
 }
-
-const NO_PROGRESS: Progress = { doneCount: 0, totalCount: 0 };
 
 const getIds = (collection: EntryReader<Entry<Stamped>>): string[] =>
   collection.getEntries().map(entry => entry.record.id);
