@@ -37,6 +37,6 @@ export const IconPicker = ({ value, color, onChange }: IconPickerProps) => {
 };
 
 const styles = StyleSheet.create({
-  grid: { columnGap: 0 },
+  grid: { columnGap: 0, justifyContent: 'center' },
   cell: { width: '12.5%', alignItems: 'center', justifyContent: 'center', borderRadius: Radius.md },
 });

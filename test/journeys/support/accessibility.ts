@@ -59,7 +59,7 @@ const findLayoutProblems = () => {
 };
 
 /** Multiplies every stylesheet font size and line height, as the phone's text size setting does. */
-export const scaleText = (page, factor) =>
+const scaleText = (page, factor) =>
   page.evaluate(scaleFactor => {
     const styles = [...document.styleSheets]
       .flatMap(sheet => [...sheet.cssRules])
