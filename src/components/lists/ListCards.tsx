@@ -1,6 +1,7 @@
 /** A virtualised column of list cards. */
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Size, Spacing } from '../../constants/theme';
 import { useCardMenu } from '../../hooks/useCardMenu';
@@ -54,11 +55,11 @@ export const ListCards = ({ cards, scrollResetKey, getBadge }: ListCardsProps) =
       drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingTop: Spacing.smd,
-        paddingBottom: BOTTOM_CLEARANCE + insets.bottom,
-      }}
+      contentContainerStyle={[styles.content, { paddingBottom: BOTTOM_CLEARANCE + insets.bottom }]}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: Spacing.smd },
+});
