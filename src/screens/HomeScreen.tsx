@@ -1,5 +1,5 @@
 /** All active lists, with search and category filters. */
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common';
 import { CreateButton } from '../components/home/CreateButton';
@@ -20,9 +20,7 @@ import type { ScreenProps } from '../navigation/routes';
 export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const { t } = useTranslation();
   const { lists } = useStores();
-  const [typedQuery, setTypedQuery] = useState('');
-  // The results render at a lower priority, so that they never hold up typing.
-  const query = useDeferredValue(typedQuery);
+  const [query, setQuery] = useState('');
   const [selectedFilter, setSelectedFilter] = useState(ALL_LISTS);
   const {
     cards,
@@ -40,7 +38,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   useSyncNotices();
 
   // A search could hide a list that was just created.
-  useEffect(() => lists.subscribeToCreation(() => setTypedQuery('')), [lists]);
+  useEffect(() => lists.subscribeToCreation(() => setQuery('')), [lists]);
 
   return (
     <Screen
@@ -62,7 +60,7 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
       <UnreadableDataNotice />
       {(hasLists || hasCategories || isSearching) && (
         <>
-          <SearchField query={typedQuery} onChange={setTypedQuery} />
+          <SearchField query={query} onChange={setQuery} />
           <FilterChips
             filter={filter}
             hasUncategorizedLists={hasUncategorizedLists}
