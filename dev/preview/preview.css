@@ -59,6 +59,12 @@ textarea {
   touch-action: none !important;
 }
 
+/* A covered screen keeps its layout. With rows of no height, its list would mount every row. */
+#app [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A hidden subtree has no focusable controls. */
 [aria-hidden='true'] input[role='switch'] {
   display: none;

@@ -2,6 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import {
   chooseCardMenuOption,
   chooseCreateOption,
+  chooseListMenuOption,
   createList,
   expectCardTitles,
   getButton,
@@ -143,6 +144,18 @@ test('a search without matches has its own empty state', async ({ page }) => {
 
   await expect(getHeading(page, 'No results')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('Home stays virtualised while another screen covers it', async ({ page }) => {
+  await seedLists(page, { lists: 200, items: 0 });
+  await getCard(page, 'List 1').click();
+
+  await chooseListMenuOption(page, 'Edit list');
+  await getField(page, 'Title').fill('Renamed');
+  await pressButton(page, 'Save');
+  await getHeading(page, 'Renamed').waitFor();
+
+  expect(await page.getByLabel(/^List menu for /).count()).toBeLessThan(30);
 });
 
 test('a tablet shows cards in a centred column', async ({ page }) => {
