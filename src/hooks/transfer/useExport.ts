@@ -7,6 +7,7 @@ import {
   type ExportError,
   type ExportFormat,
 } from '../../stores/transfer/exportLists';
+import { useExclusiveTask } from '../useExclusiveTask';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 
@@ -17,22 +18,21 @@ export const useExport = (listId: string | undefined) => {
   const stores = useStores();
   const services = useServices();
   const [format, setFormat] = useState<ExportFormat>('both');
-  const [isExporting, setIsExporting] = useState(false);
+  const { isRunning: isExporting, runTask } = useExclusiveTask();
   const [error, setError] = useState<ExportError | null>(null);
 
-  const startExport = async ({ allowsIncompleteData = false } = {}) => {
-    setError(null);
-    setIsExporting(true);
-    const result = await exportLists(stores, services, { listId, format, allowsIncompleteData });
-    setIsExporting(false);
-    if (result === 'shared') {
-      showToast(t('transfer.export.done'));
-    } else if (result === 'proRequired') {
-      navigation.navigate('Paywall', { reason: 'export' });
-    } else if (result !== 'cancelled') {
-      setError(result);
-    }
-  };
+  const startExport = ({ allowsIncompleteData = false } = {}) =>
+    runTask(async () => {
+      setError(null);
+      const result = await exportLists(stores, services, { listId, format, allowsIncompleteData });
+      if (result === 'shared') {
+        showToast(t('transfer.export.done'));
+      } else if (result === 'proRequired') {
+        navigation.navigate('Paywall', { reason: 'export' });
+      } else if (result !== 'cancelled') {
+        setError(result);
+      }
+    });
 
   return { format, setFormat, isExporting, error, startExport };
 };
